@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+export const languageCodeSchema = z.enum([
+  'ar',
+  'bn',
+  'zh',
+  'fr',
+  'de',
+  'he',
+  'hi',
+  'id',
+  'it',
+  'ja',
+  'ko',
+  'fa',
+  'pl',
+  'pt',
+  'ru',
+  'es',
+  'th',
+  'tr',
+  'uk',
+  'ur',
+  'vi',
+]);
+export type LanguageCode = z.infer<typeof languageCodeSchema>;
+
+/** The languages, other than English, in which the model can explain. */
+export const LANGUAGES: Record<LanguageCode, { name: string; nativeName: string }> = {
+  ar: { name: 'Arabic', nativeName: 'العربية' },
+  bn: { name: 'Bengali', nativeName: 'বাংলা' },
+  zh: { name: 'Chinese', nativeName: '中文' },
+  fr: { name: 'French', nativeName: 'Français' },
+  de: { name: 'German', nativeName: 'Deutsch' },
+  he: { name: 'Hebrew', nativeName: 'עברית' },
+  hi: { name: 'Hindi', nativeName: 'हिन्दी' },
+  id: { name: 'Indonesian', nativeName: 'Bahasa Indonesia' },
+  it: { name: 'Italian', nativeName: 'Italiano' },
+  ja: { name: 'Japanese', nativeName: '日本語' },
+  ko: { name: 'Korean', nativeName: '한국어' },
+  fa: { name: 'Persian', nativeName: 'فارسی' },
+  pl: { name: 'Polish', nativeName: 'Polski' },
+  pt: { name: 'Portuguese', nativeName: 'Português' },
+  ru: { name: 'Russian', nativeName: 'Русский' },
+  es: { name: 'Spanish', nativeName: 'Español' },
+  th: { name: 'Thai', nativeName: 'ไทย' },
+  tr: { name: 'Turkish', nativeName: 'Türkçe' },
+  uk: { name: 'Ukrainian', nativeName: 'Українська' },
+  ur: { name: 'Urdu', nativeName: 'اردو' },
+  vi: { name: 'Vietnamese', nativeName: 'Tiếng Việt' },
+};
