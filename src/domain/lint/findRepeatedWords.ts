@@ -1,0 +1,46 @@
+import type { WordToken } from '../text/tokenizeWords';
+import { hasInnerCapital, isCapitalized } from '../text/wordCase';
+import type { Diagnostic } from './diagnostic';
+import type { LintContext } from './lintRule';
+
+const REPEATABLE_WORDS = new Set([
+  'had', // She had had enough.
+  'that', // I know that that is true.
+  'her', // I gave her her keys.
+  'do', // They do do their homework.
+  'bye', // He waved bye bye.
+  'ha', // Ha ha, very funny.
+]);
+
+export function findRepeatedWords({ text, sentences }: LintContext): Diagnostic[] {
+  return sentences.flatMap(({ words }) =>
+    words.flatMap((word, wordIndex) => {
+      const nextWord = words[wordIndex + 1];
+      if (!nextWord || !isAccidentalRepeat(word, nextWord, text)) {
+        return [];
+      }
+      return {
+        ruleId: 'repeated-word',
+        startIndex: word.startIndex,
+        endIndex: nextWord.endIndex,
+        message: `You wrote “${nextWord.text}” twice.`,
+        replacements: [word.text],
+      };
+    }),
+  );
+}
+
+function isAccidentalRepeat(word: WordToken, nextWord: WordToken, text: string): boolean {
+  return (
+    word.normalized === nextWord.normalized &&
+    text.slice(word.endIndex, nextWord.startIndex).trim() === '' &&
+    !REPEATABLE_WORDS.has(word.normalized) &&
+    !/\d/.test(word.text) &&
+    !isName(nextWord)
+  );
+}
+
+/** "Bora Bora", "Will Will come?" */
+function isName(word: WordToken): boolean {
+  return word.text.length > 1 && isCapitalized(word.text) && !hasInnerCapital(word.text);
+}
