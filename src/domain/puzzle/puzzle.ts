@@ -13,15 +13,10 @@ export interface PuzzleSentence {
   clue: string;
 }
 
-/** The fields that a puzzle's author writes. */
-export interface PuzzleContent {
+export interface Puzzle {
   /** Stored in results, so it must never change. */
   id: string;
   title: string;
   /** In the correct order. */
   sentences: PuzzleSentence[];
-}
-
-export interface Puzzle extends PuzzleContent {
-  difficulty: Difficulty;
 }
