@@ -35,9 +35,11 @@ async function moveGuestResults(results: PuzzleResult[], scope: Scope): Promise<
   }
 }
 
-/** The result counts at once; the promise settles when it is stored. */
+/** Keeps only the first result for each `id`, so later checks in one play change nothing. */
 export async function recordPuzzleResult(result: PuzzleResult): Promise<void> {
   const { userId } = useSessionStore.getState();
-  usePuzzleResultStore.setState(({ results }) => ({ results: [...results, result] }));
+  const { results } = usePuzzleResultStore.getState();
+  if (results.some(({ id }) => id === result.id)) return;
+  usePuzzleResultStore.setState({ results: [...results, result] });
   await storedPuzzleResults.write(userId ? getUserScope(userId) : 'guest', result.id, result);
 }

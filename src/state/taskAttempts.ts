@@ -6,7 +6,13 @@ import { getUserScope } from '../storage/keys';
 import { storedTaskAttempts } from '../storage/practiceRecords';
 import { createUserStore } from './createUserStore';
 
-export const useTaskAttemptStore = createUserStore<{ attempts: TaskAttempt[] }>({ attempts: [] });
+interface TaskAttemptState {
+  attempts: TaskAttempt[];
+  /** The latest attempt recorded since launch, until its celebration has played. */
+  uncelebratedAttemptId?: string;
+}
+
+export const useTaskAttemptStore = createUserStore<TaskAttemptState>({ attempts: [] });
 
 export async function loadTaskAttempts(userId: string): Promise<void> {
   const attempts = await storedTaskAttempts.readAll(getUserScope(userId));
@@ -20,6 +26,11 @@ export async function recordTaskAttempt(userId: string, essay: AnalysedEssay): P
   const attempt = { id, taskId: essay.taskId, overall, createdAt };
   await storedTaskAttempts.write(getUserScope(userId), id, attempt);
   cacheAttempts(userId, [attempt]);
+  useTaskAttemptStore.setStateFor(userId, { uncelebratedAttemptId: id });
+}
+
+export function markAttemptCelebrated(): void {
+  useTaskAttemptStore.setState({ uncelebratedAttemptId: undefined });
 }
 
 function cacheAttempts(userId: string, attempts: TaskAttempt[]): void {

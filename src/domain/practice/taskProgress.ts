@@ -1,6 +1,7 @@
 import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 
+import { formatCount } from '../formatCount';
 import { LEVELS, type Level } from '../profile';
 import type { Task } from './task';
 import type { TaskAttempt } from './taskAttempt';
@@ -53,4 +54,8 @@ export function findFirstPass(task: Task, attempts: TaskAttempt[]): TaskAttempt 
 
 export function describeUnlockCondition(blockingTask: Task): string {
   return `Score ${blockingTask.unlockScore} on task ${blockingTask.order} to unlock`;
+}
+
+export function describePointsToPass(task: Task, overall: number): string {
+  return `${formatCount(task.unlockScore - overall, 'more point')} to pass`;
 }

@@ -1,4 +1,4 @@
-import { countSolvedPuzzles, selectNextPuzzle, suggestDifficulty } from './puzzleSelection';
+import { describeSolvedCount, selectNextPuzzle, suggestDifficulty } from './puzzleSelection';
 
 const PUZZLES = {
   easy: [{ id: 'easy-1' }, { id: 'easy-2' }, { id: 'easy-3' }],
@@ -49,11 +49,11 @@ describe('selectNextPuzzle', () => {
   });
 });
 
-describe('countSolvedPuzzles', () => {
+describe('describeSolvedCount', () => {
   it('counts a puzzle that was solved twice once', () => {
     const results = createResults(['easy-1', 'solved'], ['easy-1', 'solved'], ['easy-2', 'failed']);
 
-    expect(countSolvedPuzzles(PUZZLES.easy, results)).toBe(1);
+    expect(describeSolvedCount(PUZZLES.easy, results)).toBe('1 of 3 solved');
   });
 });
 

@@ -15,8 +15,9 @@ function getLastPlayedAt(puzzles: Puzzle[], results: PuzzleResult[]): number {
   return maxBy(matchingResults, (result) => result.createdAt)?.createdAt ?? 0;
 }
 
-export function countSolvedPuzzles(puzzles: Puzzle[], results: PuzzleResult[]): number {
-  return puzzles.filter((puzzle) => isSolved(puzzle, results)).length;
+export function describeSolvedCount(puzzles: Puzzle[], results: PuzzleResult[]): string {
+  const solvedCount = puzzles.filter((puzzle) => isSolved(puzzle, results)).length;
+  return `${solvedCount} of ${puzzles.length} solved`;
 }
 
 /**

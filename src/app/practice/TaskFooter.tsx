@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/ui/Button';
+import { Footer } from '../../components/ui/Footer';
+import { findCurrentTask, type TaskProgress } from '../../domain/practice/taskProgress';
+import { useTaskProgress } from '../../hooks/useTaskProgress';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useTaskEssays } from './useTaskEssays';
+
+export function TaskFooter({ task, blockingTask }: TaskProgress): ReactElement {
+  const navigation = useAppNavigation();
+  const currentTask = findCurrentTask(useTaskProgress());
+  const { draft } = useTaskEssays(task.id);
+
+  if (blockingTask && currentTask) {
+    return (
+      <Footer>
+        <Button
+          label={`Go to task ${currentTask.order}`}
+          variant="secondary"
+          onPress={() => navigation.replace('Task', { taskId: currentTask.id })}
+        />
+      </Footer>
+    );
+  }
+
+  return (
+    <Footer isRow style={styles.footer}>
+      <Button
+        label="Timed"
+        accessibilityLabel={`Timed: write for ${task.minutes} minutes`}
+        icon="clock"
+        variant="secondary"
+        onPress={() => navigation.navigate('Editor', { taskId: task.id, isTimed: true })}
+      />
+      <Button
+        label={draft ? 'Continue draft' : 'Start writing'}
+        style={styles.mainAction}
+        onPress={() =>
+          navigation.navigate('Editor', draft ? { essayId: draft.id } : { taskId: task.id })
+        }
+      />
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexWrap: 'wrap' },
+  mainAction: { flexGrow: 1 },
+});

@@ -1,0 +1,93 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { NumberBadge } from '../../components/NumberBadge';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { IconSquare } from '../../components/ui/IconSquare';
+import { ListRow, RowCard } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
+import { formatCount } from '../../domain/formatCount';
+import type { PuzzleSentence } from '../../domain/puzzle/puzzle';
+import { countCorrectPositions } from '../../domain/puzzle/sentenceOrder';
+import type { Play } from './usePuzzlePlay';
+
+/** The paragraph in its correct order, with each sentence's clue and the learner's position. */
+export function PuzzleReview({ play }: { play: Play }): ReactElement {
+  const { puzzle, order, moveCount } = play;
+  const isSolved = play.status === 'solved';
+  const outcome = isSolved
+    ? `Solved in ${formatCount(moveCount, 'move')}`
+    : `${countCorrectPositions(puzzle, order)} of ${order.length} in the right place`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(outcome);
+  }, [outcome]);
+
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          title={outcome}
+          subtitle={
+            isSolved ? 'Here is why this order works.' : 'Here is the right order, and why.'
+          }
+          leading={
+            isSolved ? (
+              <IconSquare icon="check" isFilled />
+            ) : (
+              <IconSquare icon="search" tone="warning" />
+            )
+          }
+        />
+      </RowCard>
+      {puzzle.sentences.map((sentence, index) => (
+        <ReviewedSentence
+          key={sentence.text}
+          sentence={sentence}
+          correctIndex={index}
+          chosenIndex={order.indexOf(sentence)}
+        />
+      ))}
+    </>
+  );
+}
+
+interface ReviewedSentenceProps {
+  sentence: PuzzleSentence;
+  correctIndex: number;
+  chosenIndex: number;
+}
+
+function ReviewedSentence({
+  sentence,
+  correctIndex,
+  chosenIndex,
+}: ReviewedSentenceProps): ReactElement {
+  const isCorrect = chosenIndex === correctIndex;
+  const tone = isCorrect ? 'primary' : 'warning';
+  return (
+    <Card accessible style={styles.card}>
+      <View style={styles.verdict}>
+        <NumberBadge value={correctIndex + 1} tone={tone} />
+        <Text variant="chip" color={tone} style={styles.verdictText}>
+          {isCorrect ? 'Correct' : `You put this at number ${chosenIndex + 1}`}
+        </Text>
+        <Icon name={isCorrect ? 'check' : 'x'} size={18} color={tone} />
+      </View>
+      <Text variant="essay" style={styles.sentence}>
+        {sentence.text}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {sentence.clue}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  verdict: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  verdictText: { flex: 1 },
+  sentence: { fontSize: 17, lineHeight: 25 },
+});

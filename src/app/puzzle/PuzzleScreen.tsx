@@ -1,0 +1,106 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { Entrance } from '../../components/ui/Entrance';
+import { Footer } from '../../components/ui/Footer';
+import { Header } from '../../components/ui/Header';
+import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { Text } from '../../components/ui/Text';
+import { PUZZLES } from '../../content/puzzles';
+import { formatCount } from '../../domain/formatCount';
+import { DIFFICULTIES, DIFFICULTY_LABELS, type Difficulty } from '../../domain/puzzle/puzzle';
+import { describeSolvedCount } from '../../domain/puzzle/puzzleSelection';
+import { usePuzzleResults } from '../../state/puzzleResults';
+import type { ScreenProps } from '../navigation/routes';
+import { PuzzleReview } from './PuzzleReview';
+import { SentenceList } from './SentenceList';
+import { usePuzzlePlay, type Play } from './usePuzzlePlay';
+
+const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({
+  value,
+  label: DIFFICULTY_LABELS[value],
+}));
+
+export function PuzzleScreen({ navigation }: ScreenProps<'Puzzle'>): ReactElement {
+  const { play, startPlay, applyMove, checkOrder, retryPlay } = usePuzzlePlay();
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const isOrdering = play.status === 'ordering';
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [play.id, play.status, scrollRef]);
+
+  function changeDifficulty(difficulty: Difficulty): void {
+    if (difficulty !== play.difficulty) startPlay(difficulty);
+  }
+
+  const footer = (
+    <Footer isRow style={styles.footer}>
+      {play.status === 'failed' && (
+        <Button label="Try again" variant="secondary" onPress={retryPlay} style={styles.action} />
+      )}
+      {isOrdering ? (
+        <Button label="Check" onPress={checkOrder} style={styles.action} />
+      ) : (
+        <Button
+          label="Next puzzle"
+          onPress={() => startPlay(play.difficulty)}
+          style={styles.action}
+        />
+      )}
+    </Footer>
+  );
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <Header
+          title="Paragraph puzzle"
+          onBack={navigation.goBack}
+          trailing={<Chip label={formatCount(play.moveCount, 'move')} />}
+        />
+      }
+      footer={footer}
+    >
+      <SegmentedControl
+        options={DIFFICULTY_OPTIONS}
+        value={play.difficulty}
+        onChange={changeDifficulty}
+      />
+      <PuzzleHeading play={play} />
+      {isOrdering ? (
+        <SentenceList key={play.id} order={play.order} scrollRef={scrollRef} onMove={applyMove} />
+      ) : (
+        <Entrance>
+          <PuzzleReview play={play} />
+        </Entrance>
+      )}
+    </Screen>
+  );
+}
+
+function PuzzleHeading({ play }: { play: Play }): ReactElement {
+  const results = usePuzzleResults();
+  return (
+    <View>
+      <Text variant="title" role="heading">
+        {play.puzzle.title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {play.status === 'ordering'
+          ? 'Hold and drag the sentences into order.'
+          : `${describeSolvedCount(PUZZLES[play.difficulty], results)} at the first check`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexWrap: 'wrap' },
+  action: { flexGrow: 1 },
+});
