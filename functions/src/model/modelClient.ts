@@ -15,7 +15,6 @@ import {
   MAX_TUTOR_REPLY_LENGTH,
 } from '../../../src/domain/limits';
 import { scoreSchema } from '../../../src/domain/primitives';
-import { skillSchema } from '../../../src/domain/skills';
 import {
   sourceMaterialSchema,
   type SourceMaterial,
@@ -33,13 +32,23 @@ export interface AssessmentRequest {
   explanationLanguage?: LanguageCode;
 }
 
+const criterionSchema = z.object({ comment: commentSchema, score: scoreSchema });
+const { sentence, original, fix, type, category, explanation } = proposedCorrectionSchema.shape;
+
+/** A model writes fields in schema order, so evidence comes before the judgement based on it. */
 export const assessmentSchema = z.object({
-  criteria: z.record(skillSchema, z.object({ score: scoreSchema, comment: commentSchema })),
+  corrections: z.array(z.object({ sentence, original, fix, type, category, explanation })),
+  criteria: z.object({
+    content: criterionSchema,
+    structure: criterionSchema,
+    vocabulary: criterionSchema,
+    grammar: criterionSchema,
+    style: criterionSchema,
+  }),
   strengths: z.array(commentSchema),
   weaknesses: z.array(commentSchema),
   /** Ordered by effect on the score, largest first. */
   suggestions: z.array(commentSchema),
-  corrections: z.array(proposedCorrectionSchema),
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
 
