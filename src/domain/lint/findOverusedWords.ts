@@ -1,3 +1,4 @@
+import { isKnownWord } from '../spelling/dictionary';
 import { isStopWord } from '../text/isStopWord';
 import type { WordToken } from '../text/tokenizeWords';
 import { isCapitalized } from '../text/wordCase';
@@ -5,42 +6,54 @@ import type { Diagnostic } from './diagnostic';
 import type { LintContext } from './lintRule';
 
 const OVERUSE_COUNT = 4;
-const WINDOW_WORD_COUNT = 60;
+const WINDOW_WORD_COUNT = 50;
 const MAX_DIAGNOSTICS = 3;
+const CONTENT_WORD_PATTERN = /^[a-z-]{4,}$/;
 
-interface Occurrence {
-  word: WordToken;
-  wordIndex: number;
-}
+/**
+ * Flags a content word once, at its fourth use within 50 words. The flagged use is in lower case,
+ * which leaves names out.
+ */
+export function findOverusedWords({
+  sentences,
+  dictionary,
+  promptWords,
+}: LintContext): Diagnostic[] {
+  const promptStems = new Set(Array.from(promptWords, getStem));
+  const wordIndexesByStem = new Map<string, number[]>();
+  const overusedWordsByStem = new Map<string, WordToken>();
 
-/** Flags a content word once, at its fourth use within 60 words. */
-export function findOverusedWords({ sentences, promptWords }: LintContext): Diagnostic[] {
-  const occurrencesByWord = new Map<string, Occurrence[]>();
   sentences
-    .flatMap((sentence) => sentence.words)
+    .flatMap(({ words }) => words)
     .forEach((word, wordIndex) => {
-      if (
-        isStopWord(word.normalized) ||
-        promptWords.has(word.normalized) ||
-        isCapitalized(word.text)
-      )
+      if (isStopWord(word.normalized) || !CONTENT_WORD_PATTERN.test(word.normalized)) {
         return;
-      const occurrences = occurrencesByWord.get(word.normalized) ?? [];
-      occurrences.push({ word, wordIndex });
-      occurrencesByWord.set(word.normalized, occurrences);
+      }
+      const stem = getStem(word.normalized);
+      if (promptStems.has(stem) || overusedWordsByStem.has(stem)) {
+        return;
+      }
+      const wordIndexes = [...(wordIndexesByStem.get(stem) ?? []), wordIndex].filter(
+        (index) => wordIndex - index < WINDOW_WORD_COUNT,
+      );
+      wordIndexesByStem.set(stem, wordIndexes);
+      if (wordIndexes.length >= OVERUSE_COUNT && !isCapitalized(word.text)) {
+        overusedWordsByStem.set(stem, word);
+      }
     });
-  return [...occurrencesByWord.values()]
-    .flatMap((occurrences) => occurrences.find(endsCluster) ?? [])
+
+  return [...overusedWordsByStem.values()]
+    .filter((word) => isKnownWord(word.text, dictionary))
     .slice(0, MAX_DIAGNOSTICS)
-    .map(({ word }) => ({
+    .map(({ text, startIndex, endIndex }) => ({
       ruleId: 'overused-word',
-      startIndex: word.startIndex,
-      endIndex: word.endIndex,
-      message: `You used “${word.text}” ${OVERUSE_COUNT} times in a few lines. Try a different word here.`,
+      startIndex,
+      endIndex,
+      message: `You use “${text}” many times in a few lines. Try a different word here.`,
     }));
 }
 
-function endsCluster({ wordIndex }: Occurrence, index: number, occurrences: Occurrence[]): boolean {
-  const firstOccurrence = occurrences[index - OVERUSE_COUNT + 1];
-  return firstOccurrence !== undefined && wordIndex - firstOccurrence.wordIndex < WINDOW_WORD_COUNT;
+/** Gives a singular and its plural one key. The lemmatiser is too slow to load while typing. */
+function getStem(word: string): string {
+  return word.replace(/(ies|es|[ey]|(?<!s)s)$/, '');
 }

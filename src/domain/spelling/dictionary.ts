@@ -1,19 +1,28 @@
 import deburr from 'lodash/deburr';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedIndexOf from 'lodash/sortedIndexOf';
-import { normalizeWord } from '../text/normalizeWord';
+import { normalizeWord, removePossessive } from '../text/normalizeWord';
 
 /** Sorted arrays load with one `split`; filling a `Map` of this size would block the Editor. */
 export interface Dictionary {
-  /** The key of every word, sorted. See `getDictionaryKey`. */
+  /** The key of every word and of common phrases (`a lot`), sorted. See `getDictionaryKey`. */
   keys: readonly string[];
   /** One base-36 digit per key. Higher is more common, and 0 marks a word never to suggest. */
   frequencies: string;
   /** Words that are only right with their capitals (`English`, `TV`), sorted by key. */
   properNouns: readonly string[];
+  /** From a wrongly regularised form to the right ones: `teached` to `taught`. */
+  irregularForms: ReadonlyMap<string, readonly string[]>;
+}
+
+export interface DictionaryEntry {
+  key: string;
+  frequency: number;
 }
 
 export const FREQUENCY_RADIX = 36;
+
+const HYPHENATED_PREFIX_PATTERN = /^(co|cyber|eco|geo|multi|neo|non|pre|socio|un)-/;
 
 /** The normalised word without accents, so that `Café` and `cafe` are one entry. */
 export function getDictionaryKey(word: string): string {
@@ -38,8 +47,13 @@ export function findProperNoun(key: string, { properNouns }: Dictionary): string
 
 /** Ignores case. A possessive or a hyphenated compound is known when its parts are. */
 export function isKnownWord(word: string, dictionary: Dictionary): boolean {
-  return getDictionaryKey(word)
-    .replace(/'s$/, '')
+  return findUnknownPart(getDictionaryKey(word), dictionary) === undefined;
+}
+
+/** `well-knwon` gives `knwon`, `goverment's` gives `goverment`, and `co-worker` gives undefined. */
+export function findUnknownPart(key: string, dictionary: Dictionary): string | undefined {
+  return removePossessive(key)
+    .replace(HYPHENATED_PREFIX_PATTERN, '')
     .split('-')
-    .every((key) => findFrequency(key, dictionary) !== undefined);
+    .find((part) => findFrequency(part, dictionary) === undefined);
 }

@@ -1,17 +1,25 @@
-import { distance } from 'fastest-levenshtein';
-import sortBy from 'lodash/sortBy';
-import { getDictionaryKey, type Dictionary } from './dictionary';
+import { MAX_WORD_LENGTH } from '../limits';
+import { removePossessive } from '../text/normalizeWord';
+import { isCapitalized, matchCase } from '../text/wordCase';
+import { findProperNoun, findUnknownPart, getDictionaryKey, type Dictionary } from './dictionary';
+import { rankCandidates } from './rankCandidates';
 
 const MAX_SUGGESTIONS = 5;
 
-/** Returns replacements for a misspelt word, best first. */
+/** Returns replacements for a misspelt word, best first, in the capitalisation typed. */
 export function suggestSpellings(word: string, dictionary: Dictionary): string[] {
-  const typedKey = getDictionaryKey(word);
-  const keys = dictionary.keys.filter(
-    (key) =>
-      key[0] === typedKey[0] &&
-      Math.abs(key.length - typedKey.length) <= 2 &&
-      distance(key, typedKey) <= 2,
-  );
-  return sortBy(keys, (key) => distance(key, typedKey)).slice(0, MAX_SUGGESTIONS);
+  const wordKey = getDictionaryKey(word);
+  const typedKey = findUnknownPart(wordKey, dictionary) ?? removePossessive(wordKey);
+  if (typedKey.length > MAX_WORD_LENGTH || !/[a-z]/.test(typedKey)) {
+    return [];
+  }
+  // Only the misspelt part of a compound or possessive changes.
+  const partIndex = `-${removePossessive(wordKey)}-`.indexOf(`-${typedKey}-`);
+  const prefix = wordKey.slice(0, partIndex);
+  const suffix = wordKey.slice(partIndex + typedKey.length);
+
+  const spellings = rankCandidates(typedKey, isCapitalized(word), dictionary)
+    .map((key) => matchCase(prefix + (findProperNoun(key, dictionary) ?? key) + suffix, word))
+    .filter((spelling) => spelling !== word);
+  return [...new Set(spellings)].slice(0, MAX_SUGGESTIONS);
 }

@@ -17,3 +17,7 @@ export function normalizeWord(word: string): string {
     .normalize('NFKC')
     .toLowerCase();
 }
+
+export function removePossessive(normalizedWord: string): string {
+  return normalizedWord.endsWith("'s") ? normalizedWord.slice(0, -2) : normalizedWord;
+}

@@ -1,0 +1,26 @@
+import { splitWordList } from '../../src/domain/text/splitWordList';
+
+/** Any known word accepts `'s`. These forms are listed so that they can also be suggested. */
+export const ADDED_COMMON_WORDS = splitWordList(`
+  he's here's how's it's let's she's that's there's what's where's who's
+  another's anybody's anyone's everybody's everyone's nobody's somebody's someone's
+  children's men's people's today's women's I etc
+`);
+
+/** Abbreviations, parts of borrowed phrases, and words that SCOWL lacks at size 60. */
+export const ADDED_WORDS = splitWordList(`
+  al approx cf cm dept ft ibid kg km kph lb lbs mg ml mm mph oz pm pp vol vs ii iii iv vi vii viii ix
+  de facto hoc bona fide situ vitro
+  admin app bio bot intro maths max meta min tech
+`);
+
+/** In an essay these are nearly always typos. Without `i`, the pronoun needs its capital. */
+export const REMOVED_WORDS = splitWordList(`cant wont i cs es gs ks ls mi rs ti ts`);
+
+/** `cuss` lists these, but essays use them in their ordinary sense. */
+export const INOFFENSIVE_WORDS = splitWordList(`
+  abortion abuse addict addicts balls banging chunky cocaine crack cracker demon devil drug drunk
+  drunken god gross heroin hiv homicide homosexual interracial jesus liquor mafia marijuana murder
+  murderer narcotic nigerian nigerians oral pistol protestant racist radical radicals sex sexual
+  sexually slaughter slave snatch spit suicide swallow terrorist torture trap vomit welfare
+`);
