@@ -1,0 +1,83 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GAP, GUTTER, RADII } from '../../constants/layout';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useColors } from './ThemeProvider';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is rendered, and as tall as its content. The Modal gives it Android's back
+ * button and keeps screen readers inside it. iOS shows one sibling Modal at a time.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <BottomSheet
+          enablePanDownToClose
+          // By default the sheet is one "adjustable" element, which hides its content from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          topInset={insets.top + GUTTER}
+          onClose={onClose}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
+              <View style={styles.titleRow}>
+                <Text variant="title" role="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="x" label="Close" color="textSecondary" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const colors = useColors();
+  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: GAP,
+    marginBottom: 4,
+    borderRadius: 2,
+  },
+  content: { gap: GAP, paddingHorizontal: GUTTER },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -GAP },
+});
