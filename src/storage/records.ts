@@ -1,0 +1,101 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+
+import { getScopePrefix, type Scope } from './keys';
+import { reportStorageProblem, StorageWriteError } from './storageProblems';
+
+const unreadableKeys = new Set<string>();
+const erasedScopes = new Set<Scope>();
+
+export async function listRecordNames(scope: Scope, namePrefix = ''): Promise<string[]> {
+  const scopePrefix = getScopePrefix(scope);
+  const keyPrefix = scopePrefix + namePrefix;
+  const keys = await AsyncStorage.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith(keyPrefix))
+    .map((key) => key.slice(scopePrefix.length));
+}
+
+/** Returns the records that exist and are valid. An unreadable one is reported and left in place. */
+export async function readRecords<Value>(
+  scope: Scope,
+  names: string[],
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  if (names.length === 0) return [];
+  const entries = await readTexts(names.map((name) => getScopePrefix(scope) + name));
+  return entries.flatMap(([key, text]) => {
+    if (text === null) return [];
+    try {
+      return [schema.parse(JSON.parse(text))];
+    } catch {
+      markUnreadable(key);
+      return [];
+    }
+  });
+}
+
+type TextEntry = readonly [key: string, text: string | null];
+
+/** One unreadable row fails a whole multiGet, so a failed batch is read again key by key. */
+function readTexts(keys: string[]): Promise<readonly TextEntry[]> {
+  return AsyncStorage.multiGet(keys).catch(() => Promise.all(keys.map(readText)));
+}
+
+async function readText(key: string): Promise<TextEntry> {
+  try {
+    return [key, await AsyncStorage.getItem(key)];
+  } catch {
+    markUnreadable(key);
+    return [key, null];
+  }
+}
+
+function markUnreadable(key: string): void {
+  if (!unreadableKeys.has(key)) reportStorageProblem('read-failed');
+  unreadableKeys.add(key);
+}
+
+/** Validates first, because a record that fails its schema could never be read back. */
+export async function writeRecord<Value>(
+  scope: Scope,
+  name: string,
+  schema: z.ZodType<Value>,
+  value: Value,
+): Promise<void> {
+  if (erasedScopes.has(scope)) return;
+  const key = getScopePrefix(scope) + name;
+  await runWrite(key, async () => {
+    const text = JSON.stringify(schema.parse(value));
+    if (unreadableKeys.has(key)) await copyUnreadableRecord(scope, name);
+    await AsyncStorage.setItem(key, text);
+  });
+}
+
+async function copyUnreadableRecord(scope: Scope, name: string): Promise<void> {
+  const scopePrefix = getScopePrefix(scope);
+  const text = await AsyncStorage.getItem(scopePrefix + name);
+  if (text !== null)
+    await AsyncStorage.setItem(`${scopePrefix}unreadable:${Date.now()}:${name}`, text);
+  unreadableKeys.delete(scopePrefix + name);
+}
+
+export async function removeRecords(scope: Scope, names: string[]): Promise<void> {
+  const keys = names.map((name) => getScopePrefix(scope) + name);
+  if (keys.length > 0) await runWrite(keys.join(', '), () => AsyncStorage.multiRemove(keys));
+}
+
+/** Removes a deleted account's records, and drops later writes from its requests still in flight. */
+export async function eraseScope(scope: Scope): Promise<void> {
+  erasedScopes.add(scope);
+  await removeRecords(scope, await listRecordNames(scope));
+}
+
+async function runWrite(key: string, write: () => Promise<void>): Promise<void> {
+  try {
+    await write();
+  } catch (cause) {
+    reportStorageProblem('write-failed');
+    throw new StorageWriteError(`write to storage key ${key} failed`, { cause });
+  }
+}
