@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/dev/build', '<rootDir>/functions/build'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
@@ -28,6 +29,7 @@ function createPhoneProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { '\\.mjs$': 'babel-jest' },
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
     setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.ts'],

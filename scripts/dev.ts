@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { DEV_PORTS, LOOPBACK_HOST } from '../dev/addresses';
 import { startBackend } from './stack/backend';
+import { checkPrerequisites } from './stack/prerequisites';
 import { startMetro } from './stack/preview';
 import { runScript, waitForInterrupt } from './stack/processes';
 
@@ -21,6 +22,7 @@ Greenpen is running. Press Ctrl+C to stop.
 runScript(async () => {
   if (existsSync('.env')) process.loadEnvFile('.env');
   const host = process.env.DEV_HOST || LOOPBACK_HOST;
+  await checkPrerequisites(host);
   await startBackend({
     functionsEntryPath: 'dev/functions/index.ts',
     host,

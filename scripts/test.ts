@@ -1,5 +1,6 @@
+import { LOOPBACK_HOST } from '../dev/addresses';
 import { startBackend } from './stack/backend';
-import { findChromium } from './stack/prerequisites';
+import { checkPrerequisites, findChromium } from './stack/prerequisites';
 import { serveBuiltPreview } from './stack/preview';
 import { runCommand, runScript } from './stack/processes';
 
@@ -29,7 +30,9 @@ runScript(async () => {
   }
   const suites = selectedSuite ? [selectedSuite] : DEFAULT_SUITES;
   if (suites.some((suite) => BROWSER_SUITES.includes(suite))) findChromium();
-  if (selectedSuite !== 'unit')
+  if (selectedSuite !== 'unit') {
+    await checkPrerequisites(LOOPBACK_HOST);
     await startBackend({ functionsEntryPath: 'test/functionsEntry.ts' });
+  }
   for (const suite of suites) await runSuite(suite, runnerArgs);
 });

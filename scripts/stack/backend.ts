@@ -5,7 +5,6 @@ import waitOn from 'wait-on';
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../../dev/addresses';
 import firebaseConfig from '../../firebase.json';
 import { EMULATOR_BUNDLE_DIRECTORY, watchEmulatorFunctions } from './functionsBundle';
-import { checkPrerequisites } from './prerequisites';
 import { startServer } from './processes';
 
 const EMULATOR_CONFIG_PATH = 'firebase.emulators.json';
@@ -24,7 +23,6 @@ export async function startBackend({
   host = LOOPBACK_HOST,
   dataDirectory,
 }: BackendOptions): Promise<void> {
-  await checkPrerequisites(host);
   await watchEmulatorFunctions(functionsEntryPath);
   await writeEmulatorConfig(host);
   startMailInbox();
