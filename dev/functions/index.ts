@@ -1,0 +1,19 @@
+import { createSmtpMailer } from '../../functions/src/auth/smtpMailer';
+import { MODEL_TIMEOUT_MS, RATE_LIMITS } from '../../functions/src/context';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { DEV_PORTS, LOOPBACK_HOST } from '../addresses';
+import { selectModelClient } from './model/selectModelClient';
+
+module.exports = createFunctions({
+  loadModelClient: async () => selectModelClient(process.env),
+  loadMailer: async () =>
+    createSmtpMailer({
+      host: LOOPBACK_HOST,
+      port: DEV_PORTS.smtp,
+      from: 'Greenpen <sign-in@greenpen.test>',
+    }),
+  getSignInKey: () => 'dev-sign-in-key',
+  getNow: Date.now,
+  modelTimeoutMs: MODEL_TIMEOUT_MS,
+  rateLimits: RATE_LIMITS,
+});

@@ -1,0 +1,42 @@
+import type { Lint, Linter } from 'harper.js';
+import once from 'lodash/once';
+
+import type { TextRange } from '../../../../src/domain/text/textRange';
+
+interface HarperLint extends TextRange {
+  ruleName: string;
+  /** Replaces the whole range. */
+  fix: string;
+}
+
+/** harper.js is an ES module, so the CommonJS functions bundle can load it only with `import()`. */
+const loadLinter = once(async (): Promise<Linter> => {
+  const { LocalLinter } = await import('harper.js');
+  // The binaries that are read from disk fail to load when the project's path contains a space.
+  const { slimBinaryInlined } = await import('harper.js/slimBinaryInlined');
+  const linter = new LocalLinter({ binary: slimBinaryInlined });
+  // SpellCheck accepts one dialect only; spelling comes from the app's own dictionary.
+  await linter.setLintConfig({ SpellCheck: false });
+  return linter;
+});
+
+/** Returns the lints that offer a fix. They can overlap. */
+export async function lintWithHarper(text: string): Promise<HarperLint[]> {
+  const { SuggestionKind } = await import('harper.js');
+  const linter = await loadLinter();
+  const lintsByRule = await linter.organizedLints(text, { language: 'plaintext', dedup: false });
+
+  function convertLint(ruleName: string, lint: Lint): HarperLint[] {
+    const [suggestion] = lint.suggestions();
+    if (!suggestion) return [];
+    // Harper counts code points internally, but `span()` converts them to UTF-16 indexes.
+    const { start, end } = lint.span();
+    const keptText = suggestion.kind() === SuggestionKind.InsertAfter ? text.slice(start, end) : '';
+    const fix = keptText + suggestion.get_replacement_text();
+    return [{ ruleName, startIndex: start, endIndex: end, fix }];
+  }
+
+  return Object.entries(lintsByRule).flatMap(([ruleName, lints]) =>
+    lints.flatMap((lint) => convertLint(ruleName, lint)),
+  );
+}

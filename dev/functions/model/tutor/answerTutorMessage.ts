@@ -1,0 +1,139 @@
+import compact from 'lodash/compact';
+
+import type { TutorAnswer, TutorRequest } from '../../../../functions/src/model/modelClient';
+import { normalizeWord } from '../../../../src/domain/text/normalizeWord';
+import { splitSentences } from '../../../../src/domain/text/splitSentences';
+import { tokenizeWords } from '../../../../src/domain/text/tokenizeWords';
+import { findPhrases, LINKING_PHRASES } from '../assessment/phrases';
+import { defineWord } from '../lexicon/defineWord';
+import { quoteList } from '../phrasing';
+import {
+  explainCorrection,
+  explainCriterion,
+  explainOverallScore,
+  formatChange,
+  listCommonMistakes,
+  listNextSteps,
+  listStrengths,
+  rankCriteria,
+  type TutorEssay,
+} from './feedbackAnswers';
+import { LANGUAGE_LESSONS } from './languageLessons';
+import { formatLesson, type Lesson } from './lesson';
+import { formatBullets } from './markdown';
+import { LINKING_LESSON, PERSONAL_STATEMENT_LESSON, WRITING_LESSONS } from './writingLessons';
+
+const LESSONS = [...WRITING_LESSONS, ...Object.values(LANGUAGE_LESSONS)];
+
+const WRITING_REQUEST_PATTERN =
+  /(?:^|\b(?:you|please) )(?:re-?write|write|draft|rephrase)\b(?<!do you write)|\b(?:model|sample) (?:answer|essay)\b/i;
+const DEFINITION_PATTERN =
+  /(?:what does\W+(?=[a-z-]+\W+mean)|(?:meaning of|define|synonyms? (?:for|of)|another word for)(?: the word)?\W+)([a-z-]+)/i;
+
+export function answerTutorMessage({ message, essay }: TutorRequest): TutorAnswer {
+  const reply =
+    (essay && answerAboutCorrection(message, essay)) ??
+    declineWritingRequest(message, essay) ??
+    answerAboutWord(message) ??
+    (essay && answerAboutCriterion(message, essay)) ??
+    teachLesson(message, essay) ??
+    (essay && answerAboutFeedback(message, essay)) ??
+    admitNoAnswer(essay);
+  return { reply };
+}
+
+function answerAboutCorrection(message: string, { feedback }: TutorEssay): string | undefined {
+  const quotes = [...message.matchAll(/["“]([^"“”]*)["”]/g)].map(([, quote = '']) => quote);
+  const terms = (quotes.length > 0 ? quotes : tokenizeWords(message).map(({ text }) => text)).map(
+    normalizeWord,
+  );
+  const isMentioned = (text: string): boolean => terms.includes(normalizeWord(text));
+  const candidates = feedback.corrections.filter(({ original }) => isMentioned(original));
+  // Without its fix or quotation marks, a correct word such as "are" is just part of the question.
+  const correction =
+    candidates.find(
+      ({ original, fix }) => isMentioned(fix) && normalizeWord(fix) !== normalizeWord(original),
+    ) ?? candidates.find(({ type }) => quotes.length > 0 || type === 'spelling');
+  return correction && explainCorrection(correction);
+}
+
+function declineWritingRequest(message: string, essay?: TutorEssay): string | undefined {
+  if (!WRITING_REQUEST_PATTERN.test(message)) return undefined;
+  if (essay?.mode === 'college') {
+    return `I won’t write any part of your application, because colleges want to hear your own voice.\n\n${formatLesson(PERSONAL_STATEMENT_LESSON)}`;
+  }
+  const help =
+    teachLesson(message, essay) ?? (essay ? listNextSteps(essay.feedback) : suggestQuestions());
+  return `I can’t write it for you, but I can help you to do it yourself.\n\n${help}`;
+}
+
+function answerAboutWord(message: string): string | undefined {
+  const word = DEFINITION_PATTERN.exec(message)?.[1];
+  const entry = word && defineWord(word).entry;
+  if (!entry) return undefined;
+  return compact([
+    `**${word}** (${entry.partOfSpeech}): ${entry.definition}.`,
+    entry.synonyms.length > 0 && `Similar words: *${entry.synonyms.join(', ')}*`,
+  ]).join('\n\n');
+}
+
+function answerAboutCriterion(message: string, { feedback }: TutorEssay): string | undefined {
+  const [weakest] = rankCriteria(feedback);
+  if (weakest && /\b(weakest|lowest|worst)\b/i.test(message)) {
+    return `Let’s look at your lowest score.\n\n${explainCriterion(weakest)}`;
+  }
+  if (/\b(mistakes?|errors?|sentence structure)\b/i.test(message)) return undefined;
+  const namedCriterion = feedback.criteria.find(({ skill, name }) =>
+    [skill, name.toLowerCase()].some((label) => message.toLowerCase().includes(label)),
+  );
+  return namedCriterion && explainCriterion(namedCriterion);
+}
+
+function teachLesson(message: string, essay?: TutorEssay): string | undefined {
+  const lesson = LESSONS.find(({ pattern }) => pattern.test(message));
+  if (!lesson || !essay) return lesson && formatLesson(lesson);
+  if (lesson === LANGUAGE_LESSONS.other) return listCommonMistakes(essay.feedback);
+  return compact([formatLesson(lesson), relateToEssay(lesson, essay)]).join('\n\n');
+}
+
+function relateToEssay(lesson: Lesson, { body, feedback }: TutorEssay): string | undefined {
+  if (lesson === LINKING_LESSON) {
+    const phrases = findPhrases(splitSentences(body), LINKING_PHRASES);
+    return phrases.length > 0
+      ? `Your essay already uses ${quoteList(phrases)}. Add one from a group that you have not tried.`
+      : 'Your essay has none of these yet, so start with one contrast and one result.';
+  }
+  const correction = feedback.corrections.find(
+    ({ category }) => LANGUAGE_LESSONS[category] === lesson,
+  );
+  return correction && `From your essay: ${formatChange(correction)}`;
+}
+
+function answerAboutFeedback(message: string, essay: TutorEssay): string | undefined {
+  if (/\b(mistakes?|errors?|wrong|corrections?)\b/i.test(message))
+    return listCommonMistakes(essay.feedback);
+  if (
+    /\b(improve|better|higher|raise|fix|next|first|work on|practi[sc]e|weak\w*|advice)\b/i.test(
+      message,
+    )
+  )
+    return listNextSteps(essay.feedback);
+  if (/\b(strengths?|strongest|well|best)\b/i.test(message)) return listStrengths(essay.feedback);
+  if (/\b(scores?|band|mark|grade|level|good)\b/i.test(message)) return explainOverallScore(essay);
+  return undefined;
+}
+
+function admitNoAnswer(essay?: TutorEssay): string {
+  return `Sorry, I don’t have an answer to that. I’m a simple tutor with a fixed set of writing topics.\n\n${suggestQuestions(essay)}`;
+}
+
+function suggestQuestions(essay?: TutorEssay): string {
+  const questions = essay
+    ? ['Explain my weakest score', 'What should I fix first?', 'What are my most common mistakes?']
+    : [
+        'How do I structure an essay?',
+        'Which linking words can I use?',
+        'When do I use “a” or “the”?',
+      ];
+  return `You could ask:\n\n${formatBullets(questions)}`;
+}
