@@ -8,7 +8,7 @@ import { countGlossTerms } from './dictionary/countGlossTerms';
 import { findIrregularForms } from './dictionary/findIrregularForms';
 import { rateWords, type RatedWord } from './dictionary/rateWords';
 import { readWordSizes } from './dictionary/readWordSizes';
-import { runScript } from './stack/processes';
+import { runMain } from './runMain';
 
 const DATA_PATH = 'src/content/dictionary.generated.json';
 const NOTICES_PATH = 'src/content/dictionaryNotices.generated.txt';
@@ -45,7 +45,7 @@ function readNotices(): string {
   }).join('\n\n');
 }
 
-runScript(async () => {
+runMain(async () => {
   const data = createDictionaryData(rateWords(await readWordSizes(), countGlossTerms()));
   writeFileSync(DATA_PATH, JSON.stringify(data));
   writeFileSync(NOTICES_PATH, readNotices());

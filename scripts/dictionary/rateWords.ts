@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { FREQUENCY_RADIX } from '../../src/domain/spelling/dictionary';
 import { loadLemmatizer } from '../../src/domain/text/loadLemmatizer';
 import { MAX_SCOWL_SIZE } from './readWordSizes';
-import { INOFFENSIVE_WORDS } from './wordOverrides';
+import { INOFFENSIVE_WORDS, OFFENSIVE_ROOT_PATTERN } from './wordOverrides';
 
 export interface RatedWord {
   word: string;
@@ -57,7 +57,13 @@ function getBaseForms(word: string): string[] {
 /** `cuss` rates a word 1 when it may be offensive and 2 when it probably is. */
 function isOffensive(word: string): boolean {
   const key = word.toLowerCase();
-  return [key, key.replace(/s$/, ''), ...getBaseForms(key)].some(
-    (form) => (cuss[form] ?? 0) > 0 && !INOFFENSIVE_WORDS.includes(form),
+  if (INOFFENSIVE_WORDS.includes(key)) {
+    return false;
+  }
+  return (
+    OFFENSIVE_ROOT_PATTERN.test(key) ||
+    [key, key.replace(/s$/, ''), ...getBaseForms(key)].some(
+      (form) => (cuss[form] ?? 0) > 0 && !INOFFENSIVE_WORDS.includes(form),
+    )
   );
 }

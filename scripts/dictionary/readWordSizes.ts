@@ -56,6 +56,7 @@ function listHunspellWords(dictionary: HunspellDictionary): string[] {
   const checker = nspell(dictionary);
   const stems = dictionary.dic.match(/^[A-Za-z']+(?=\/|$)/gm) ?? [];
   return stems
+    .filter((stem) => !stem.endsWith("'s"))
     .flatMap((stem) => INFLECTION_SUFFIXES.map((suffix) => ({ word: stem + suffix, suffix })))
     .filter(({ word, suffix }) => suffix === '' || checker.correct(word))
     .map(({ word }) => word);

@@ -14,6 +14,9 @@ const CHECKED_KEY_PATTERN = /^[a-z'-]+$/;
 /** Each check searches the dictionary, and a paste in another language would need thousands. */
 const MAX_CAPITALIZED_CHECKS = 50;
 
+/** These always have a capital, yet are not names. */
+const MISSPELT_PRONOUNS = ['Im', 'Ive'];
+
 export function findMisspellings(context: LintContext): Diagnostic[] {
   return [...findLowerCaseMisspellings(context), ...findCapitalizedMisspellings(context)].map(
     ({ text, startIndex, endIndex }) => ({
@@ -37,7 +40,8 @@ function findLowerCaseMisspellings(context: LintContext): WordToken[] {
   );
   return sentences
     .flatMap(({ words }) => words)
-    .filter(({ text, normalized }) => text === text.toLowerCase() && isMisspelt(normalized));
+    .filter(({ text }) => text === text.toLowerCase() || MISSPELT_PRONOUNS.includes(text))
+    .filter(({ normalized }) => isMisspelt(normalized));
 }
 
 /** A capital marks a name, except at the start of a sentence: "Becuase it rains". */

@@ -7,6 +7,9 @@ const REPEATABLE_WORDS = new Set([
   'had', // She had had enough.
   'that', // I know that that is true.
   'her', // I gave her her keys.
+  'you', // If they ask you you must answer.
+  'it', // When I tried it it worked.
+  'very', // It was very very cold.
   'do', // They do do their homework.
   'bye', // He waved bye bye.
   'ha', // Ha ha, very funny.

@@ -1,10 +1,27 @@
 import { splitWordList } from '../text/splitWordList';
 
 /** Costs are negative log-likelihoods, so the mistakes that learners often make cost least. */
-const OMISSION_COSTS = { doubled: 1.9, punctuation: 1, space: 2.5, e: 1.7, vowel: 2.3, other: 2.7 };
-const INSERTION_COSTS = { doubled: 1.5, punctuation: 3, space: 3, e: 1.7, vowel: 4.3, other: 4.4 };
+const OMISSION_COSTS = {
+  doubled: 1.9,
+  punctuation: 1,
+  space: 2.5,
+  silent: 1.7,
+  vowel: 2.3,
+  other: 2.7,
+};
+const INSERTION_COSTS = {
+  doubled: 1.5,
+  punctuation: 3,
+  space: 3,
+  silent: 1.7,
+  vowel: 4.3,
+  other: 4.4,
+};
 const SUBSTITUTION_COSTS = { similarVowel: 1.9, similarSound: 3.5, adjacentKey: 4.3, other: 6.1 };
 const TRANSPOSITION_COST = 2.7;
+
+/** The edit cost that one step of dictionary frequency makes up for. */
+export const COST_PER_FREQUENCY = 0.28;
 
 const VOWELS = 'aeiouy';
 const SIMILAR_VOWELS = splitWordList('ae ei iy');
@@ -55,7 +72,7 @@ function getLetterCosts(word: string, costs: typeof OMISSION_COSTS): number[] {
     if (letter === word.charAt(index - 1)) return costs.doubled;
     if (letter === "'" || letter === '-') return costs.punctuation;
     if (letter === ' ') return costs.space;
-    if (letter === 'e') return costs.e;
+    if (letter === 'e' || letter === 'h') return costs.silent;
     return VOWELS.includes(letter) ? costs.vowel : costs.other;
   });
 }

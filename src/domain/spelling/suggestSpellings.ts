@@ -6,6 +6,9 @@ import { rankCandidates } from './rankCandidates';
 
 const MAX_SUGGESTIONS = 5;
 
+/** `governments's` and `children's's`, but not `boss's` or `virus's`. */
+const INVALID_POSSESSIVE_PATTERN = /[^isu]s's$/;
+
 /** Returns replacements for a misspelt word, best first, in the capitalisation typed. */
 export function suggestSpellings(word: string, dictionary: Dictionary): string[] {
   const wordKey = getDictionaryKey(word);
@@ -19,6 +22,7 @@ export function suggestSpellings(word: string, dictionary: Dictionary): string[]
   const suffix = wordKey.slice(partIndex + typedKey.length);
 
   const spellings = rankCandidates(typedKey, isCapitalized(word), dictionary)
+    .filter((key) => !INVALID_POSSESSIVE_PATTERN.test(key + suffix))
     .map((key) => matchCase(prefix + (findProperNoun(key, dictionary) ?? key) + suffix, word))
     .filter((spelling) => spelling !== word);
   return [...new Set(spellings)].slice(0, MAX_SUGGESTIONS);
