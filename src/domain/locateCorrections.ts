@@ -1,16 +1,23 @@
-import intersection from 'lodash/intersection';
+import intersectionBy from 'lodash/intersectionBy';
 import sortBy from 'lodash/sortBy';
 
 import { proposedCorrectionSchema, type Correction, type ProposedCorrection } from './correction';
-import { findQuote } from './scoring/findQuote';
+import { createQuoteFinder, type QuoteFinder } from './scoring/quoteFinder';
 import { splitSentences, type Sentence } from './text/splitSentences';
 import type { TextRange } from './text/textRange';
-import { tokenizeWords, type WordToken } from './text/tokenizeWords';
+import { tokenizeWords } from './text/tokenizeWords';
 
 /** Bounds `sentence` on each side of `original` in text that has no full stops. */
 const MAX_CONTEXT_LENGTH = 500;
 
 type LocatedCorrection = Omit<Correction, 'id'>;
+
+interface IndexedEssay {
+  body: string;
+  findQuote: QuoteFinder;
+  sentences: Sentence[];
+  wordBoundaries: Set<number>;
+}
 
 /**
  * Returns the corrections that occur in `body`, in text order. Drops one that changes nothing or
@@ -20,78 +27,81 @@ export function locateCorrections(
   body: string,
   corrections: ProposedCorrection[],
 ): LocatedCorrection[] {
-  const sentences = splitSentences(body);
+  const essay = indexEssay(body);
   const locatedCorrections: LocatedCorrection[] = [];
 
   for (const correction of corrections) {
-    const range = findCandidateRanges(body, sentences, correction).find(
-      (candidate) => !locatedCorrections.some((located) => overlapsRange(located, candidate)),
+    const range = findCandidateRanges(essay, correction).find(
+      (candidate) => !overlapsAny(candidate, locatedCorrections),
     );
     if (!range) continue;
     locatedCorrections.push({
       ...correction,
       ...range,
       original: sliceRange(body, range),
-      sentence: sliceRange(body, getSentenceRange(sentences, range)),
+      sentence: sliceRange(body, getSentenceRange(essay, range)),
     });
   }
   return sortBy(locatedCorrections, (correction) => correction.startIndex);
 }
 
-function findCandidateRanges(
-  body: string,
-  sentences: Sentence[],
-  { original, fix, sentence }: ProposedCorrection,
-): TextRange[] {
-  const quotedSentenceRanges = findQuote(body, sentence.trim());
-  const quotedWords = tokenizeWords(sentence);
-
-  let ranges = findQuote(body, original).filter((range) => fitsCorrection(body, range));
-  ranges = keepHighest(ranges, (range) => Number(isInsideAny(range, quotedSentenceRanges)));
-  // When the model misquotes the sentence, the most similar sentence of the essay stands in for it.
-  ranges = keepHighest(ranges, (range) =>
-    isInsideAny(range, quotedSentenceRanges)
-      ? quotedWords.length
-      : countSharedWords(getSentenceWords(sentences, range), quotedWords),
-  );
-  // `in` is anchored inside `sister-in-law` only when it does not also stand alone.
-  ranges = keepHighest(ranges, (range) => Number(!isPartOfWord(sentences, range)));
-
-  // For `However` → `However,`, this skips an occurrence that already has its comma.
-  const fixedRanges = findQuote(body, fix);
-  return ranges.filter((range) => !isInsideAny(range, fixedRanges));
+function indexEssay(body: string): IndexedEssay {
+  const sentences = splitSentences(body);
+  const words = sentences.flatMap((sentence) => sentence.words);
+  const wordBoundaries = new Set(words.flatMap((word) => [word.startIndex, word.endIndex]));
+  return { body, findQuote: createQuoteFinder(body), sentences, wordBoundaries };
 }
 
-function keepHighest(ranges: TextRange[], getRank: (range: TextRange) => number): TextRange[] {
-  const ranks = ranges.map(getRank);
-  const highestRank = Math.max(...ranks);
-  return ranges.filter((_range, index) => ranks[index] === highestRank);
+function findCandidateRanges(
+  essay: IndexedEssay,
+  { original, fix, sentence }: ProposedCorrection,
+): TextRange[] {
+  const occurrences = essay.findQuote(original).filter((range) => isStorable(essay, range));
+  const candidates = preferWholeWords(essay, preferQuotedSentence(essay, occurrences, sentence));
+
+  // For `However` → `However,`, this skips an occurrence that already has its comma.
+  const fixedRanges = essay.findQuote(fix);
+  return candidates.filter((range) => !isInsideAny(range, fixedRanges));
 }
 
 /** One space in a quote can match a run of whitespace that is too long to store. */
-function fitsCorrection(body: string, range: TextRange): boolean {
+function isStorable({ body }: IndexedEssay, range: TextRange): boolean {
   return proposedCorrectionSchema.shape.original.safeParse(sliceRange(body, range)).success;
 }
 
-function getSentenceWords(sentences: Sentence[], range: TextRange): WordToken[] {
-  return sentences.find((sentence) => overlapsRange(sentence, range))?.words ?? [];
+/** When the model misquotes the sentence, the most similar sentence of the essay replaces it. */
+function preferQuotedSentence(
+  { findQuote, sentences }: IndexedEssay,
+  ranges: TextRange[],
+  quotedSentence: string,
+): TextRange[] {
+  const quotedRanges = findQuote(quotedSentence.trim());
+  const rangesInQuote = ranges.filter((range) => isInsideAny(range, quotedRanges));
+  if (rangesInQuote.length > 0) return rangesInQuote;
+
+  const quotedWords = tokenizeWords(quotedSentence);
+  const similarSentences = keepHighestRanked(
+    sentences.filter((sentence) => overlapsAny(sentence, ranges)),
+    ({ words }) => intersectionBy(words, quotedWords, (word) => word.normalized).length,
+  );
+  return ranges.filter((range) => overlapsAny(range, similarSentences));
 }
 
-function countSharedWords(words: WordToken[], otherWords: WordToken[]): number {
-  return intersection(
-    words.map((word) => word.normalized),
-    otherWords.map((word) => word.normalized),
-  ).length;
-}
-
-function isPartOfWord(sentences: Sentence[], range: TextRange): boolean {
-  return getSentenceWords(sentences, range).some(
-    (word) => overlapsRange(word, range) && !isInsideAny(word, [range]),
+/** `in` is anchored inside `sister-in-law` only when it does not also occur as a whole word. */
+function preferWholeWords({ wordBoundaries }: IndexedEssay, ranges: TextRange[]): TextRange[] {
+  return keepHighestRanked(ranges, ({ startIndex, endIndex }) =>
+    wordBoundaries.has(startIndex) && wordBoundaries.has(endIndex) ? 1 : 0,
   );
 }
 
-function getSentenceRange(sentences: Sentence[], range: TextRange): TextRange {
-  const coveredRanges = [range, ...sentences.filter((sentence) => overlapsRange(sentence, range))];
+function keepHighestRanked<Item>(items: Item[], getRank: (item: Item) => number): Item[] {
+  const ranks = items.map(getRank);
+  const highestRank = Math.max(...ranks);
+  return items.filter((_item, index) => ranks[index] === highestRank);
+}
+
+function getSentenceRange({ sentences }: IndexedEssay, range: TextRange): TextRange {
+  const coveredRanges = [range, ...sentences.filter((sentence) => overlapsAny(sentence, [range]))];
   const startIndex = Math.min(...coveredRanges.map((covered) => covered.startIndex));
   const endIndex = Math.max(...coveredRanges.map((covered) => covered.endIndex));
   return {
@@ -100,14 +110,12 @@ function getSentenceRange(sentences: Sentence[], range: TextRange): TextRange {
   };
 }
 
-function isInsideAny(range: TextRange, outerRanges: TextRange[]): boolean {
-  return outerRanges.some(
-    (outer) => outer.startIndex <= range.startIndex && range.endIndex <= outer.endIndex,
-  );
+function isInsideAny({ startIndex, endIndex }: TextRange, others: TextRange[]): boolean {
+  return others.some((other) => other.startIndex <= startIndex && endIndex <= other.endIndex);
 }
 
-function overlapsRange(range: TextRange, otherRange: TextRange): boolean {
-  return range.startIndex < otherRange.endIndex && otherRange.startIndex < range.endIndex;
+function overlapsAny({ startIndex, endIndex }: TextRange, others: TextRange[]): boolean {
+  return others.some((other) => other.startIndex < endIndex && startIndex < other.endIndex);
 }
 
 function sliceRange(text: string, { startIndex, endIndex }: TextRange): string {

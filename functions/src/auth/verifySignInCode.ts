@@ -54,8 +54,10 @@ async function findOrCreateUserId(auth: Auth, email: string): Promise<string> {
   if (!user.emailVerified) {
     // Whoever created this account never proved that the address is theirs, so they lose access.
     const providersToUnlink = user.providerData.map((provider) => provider.providerId);
+    await auth.updateUser(user.uid, { providersToUnlink });
     await auth.revokeRefreshTokens(user.uid);
-    await auth.updateUser(user.uid, { emailVerified: true, providersToUnlink });
+    // Unlinking a password can clear the address, so it is set again.
+    await auth.updateUser(user.uid, { email, emailVerified: true });
   }
   return user.uid;
 }

@@ -1,4 +1,5 @@
 import { DEV_PORTS, LOOPBACK_HOST } from '../../../dev/addresses';
+import { devReceiptVerifier } from '../../../dev/functions/devReceiptVerifier';
 import { createSmtpMailer } from '../../../functions/src/auth/smtpMailer';
 import { MODEL_TIMEOUT_MS, RATE_LIMITS, type Dependencies } from '../../../functions/src/context';
 import { createCannedModelClient } from '../../fakes/cannedModelClient';
@@ -11,6 +12,8 @@ export const TEST_DEPENDENCIES: Dependencies = {
       port: DEV_PORTS.smtp,
       from: 'Greenpen <sign-in@greenpen.test>',
     }),
+  loadReceiptVerifier: async () => devReceiptVerifier,
+  loadAppleTokenRevoker: async () => ({ revokeTokens: async () => {} }),
   getSignInKey: () => 'test-sign-in-key',
   getNow: Date.now,
   modelTimeoutMs: MODEL_TIMEOUT_MS,

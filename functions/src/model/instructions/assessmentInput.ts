@@ -46,7 +46,8 @@ function formatScoring(): string {
     'Score each of the five criteria separately, as an integer from 0 to 100. Write its comment first, then choose the score that the evidence supports.',
     'Each descriptor below describes the score at which a CEFR level starts. Choose a score between the two descriptors that fit best.',
     'Below B1, give 25 to 41 for short, simple sentences with basic errors throughout, and 1 to 24 when little can be understood.',
-    'Text that is not English, is nonsense, or repeats one sentence scores at most 10 on every criterion. An essay that does not answer the question scores at most 25 for content.',
+    'Text that is not English, is nonsense, or repeats one sentence scores at most 10 on every criterion.',
+    'An essay on a different subject from its question scores at most 10 for content and 40 on the other criteria, and its first weakness says why.',
     'Judge the writing, never the opinions or the background of the writer.',
   ]);
 }
