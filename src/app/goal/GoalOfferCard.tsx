@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/ui/Button';
+import { IconSquare } from '../../components/ui/IconSquare';
+import { ListRow, RowCard } from '../../components/ui/ListRow';
+import { GAP } from '../../constants/layout';
+import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
+import { usePreferencesStore } from '../../state/preferences';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
+/** Shows nothing once the learner has set a goal or declined to. */
+export function GoalOfferCard(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const updatePreferences = useUpdatePreferences();
+  const isOffered = usePreferencesStore(
+    ({ goal, hasDismissedGoalOffer }) => !goal && !hasDismissedGoalOffer,
+  );
+  if (!isOffered) return null;
+
+  function dismissOffer(): void {
+    updatePreferences({ hasDismissedGoalOffer: true });
+  }
+
+  return (
+    <RowCard>
+      <ListRow
+        title="Preparing for an exam?"
+        subtitle="Set a goal and see how close each essay gets."
+        leading={<IconSquare icon="flag" tone="info" />}
+      />
+      <View style={styles.actions}>
+        <Button
+          label="No thanks"
+          variant="neutral"
+          isCompact
+          onPress={dismissOffer}
+          style={styles.action}
+        />
+        <Button
+          label="Set a goal"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('Goal')}
+          style={styles.action}
+        />
+      </View>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8, paddingBottom: GAP },
+  action: { flex: 1 },
+});

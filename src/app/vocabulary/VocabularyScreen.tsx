@@ -1,0 +1,3 @@
+export function VocabularyScreen(): null {
+  return null;
+}

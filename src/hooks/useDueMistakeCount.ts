@@ -1,0 +1,5 @@
+import { useDueSummary } from './useDueSummary';
+
+export function useDueMistakeCount(): number {
+  return useDueSummary().dueCount;
+}
