@@ -4,7 +4,7 @@ import { createFeedback } from '../../functions/src/analysis/createFeedback';
 import { MODEL_TIMEOUT_MS } from '../../functions/src/context';
 import type { ModelClient } from '../../functions/src/model/modelClient';
 import { ServerError } from '../../functions/src/serverError';
-import { findQuote } from '../../src/domain/scoring/findQuote';
+import { createQuoteFinder } from '../../src/domain/scoring/quoteFinder';
 import { calculateAgreement } from './agreement';
 import { buildAssessmentRequest, convertToCorpusScale, type ScoredEssay } from './scoredEssay';
 
@@ -44,12 +44,13 @@ async function evaluateEssay(essay: ScoredEssay, modelClient: ModelClient): Prom
     'evaluation',
     buildAssessmentRequest(essay),
   );
+  const findQuote = createQuoteFinder(essay.text);
   return {
     essay,
     overall: feedback.overall,
     proposedCorrectionCount: proposedCorrections.length,
     inventedCorrectionCount: proposedCorrections.filter(
-      ({ original }) => findQuote(essay.text, original).length === 0,
+      ({ original }) => findQuote(original).length === 0,
     ).length,
   };
 }

@@ -3,7 +3,6 @@ import compact from 'lodash/compact';
 import type { TutorAnswer, TutorRequest } from '../../../../functions/src/model/modelClient';
 import { normalizeWord } from '../../../../src/domain/text/normalizeWord';
 import { splitSentences } from '../../../../src/domain/text/splitSentences';
-import { tokenizeWords } from '../../../../src/domain/text/tokenizeWords';
 import { findPhrases, LINKING_PHRASES } from '../assessment/phrases';
 import { defineWord } from '../lexicon/defineWord';
 import { quoteList } from '../phrasing';
@@ -25,6 +24,8 @@ import { LINKING_LESSON, PERSONAL_STATEMENT_LESSON, WRITING_LESSONS } from './wr
 
 const LESSONS = [...WRITING_LESSONS, ...Object.values(LANGUAGE_LESSONS)];
 
+const QUOTE_PATTERN = /["“]([^"“”]*)["”]/g;
+const UNQUOTED_CHANGE_PATTERN = /\bshould\W+(.+?)\W+be\W+(.+?)\W*$/i;
 const WRITING_REQUEST_PATTERN =
   /(?:^|\b(?:you|please) )(?:re-?write|write|draft|rephrase)\b(?<!do you write)|\b(?:model|sample) (?:answer|essay)\b/i;
 const DEFINITION_PATTERN =
@@ -43,17 +44,13 @@ export function answerTutorMessage({ message, essay }: TutorRequest): TutorAnswe
 }
 
 function answerAboutCorrection(message: string, { feedback }: TutorEssay): string | undefined {
-  const quotes = [...message.matchAll(/["“]([^"“”]*)["”]/g)].map(([, quote = '']) => quote);
-  const terms = (quotes.length > 0 ? quotes : tokenizeWords(message).map(({ text }) => text)).map(
-    normalizeWord,
+  const quotes = [...message.matchAll(QUOTE_PATTERN)].map(([, quote = '']) => quote);
+  const unquotedTerms = UNQUOTED_CHANGE_PATTERN.exec(message)?.slice(1) ?? [];
+  const terms = new Set([...quotes, ...unquotedTerms].map(normalizeWord));
+  const candidates = feedback.corrections.filter(({ original }) =>
+    terms.has(normalizeWord(original)),
   );
-  const isMentioned = (text: string): boolean => terms.includes(normalizeWord(text));
-  const candidates = feedback.corrections.filter(({ original }) => isMentioned(original));
-  // Without its fix or quotation marks, a correct word such as "are" is just part of the question.
-  const correction =
-    candidates.find(
-      ({ original, fix }) => isMentioned(fix) && normalizeWord(fix) !== normalizeWord(original),
-    ) ?? candidates.find(({ type }) => quotes.length > 0 || type === 'spelling');
+  const correction = candidates.find(({ fix }) => terms.has(normalizeWord(fix))) ?? candidates[0];
   return correction && explainCorrection(correction);
 }
 

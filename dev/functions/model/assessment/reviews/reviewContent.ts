@@ -7,6 +7,7 @@ import { measureRelevance, type Relevance } from '../relevance';
 import { CONTENT_CHECKS, type ContentCheck } from './contentChecks';
 import { REQUIREMENT_PENALTY, type Observation, type Review } from './review';
 
+const MAX_LENGTH_PENALTY = 60;
 const MIN_DEVELOPED_WORDS = 200;
 
 export function reviewContent(essay: ParsedEssay): Review {
@@ -53,7 +54,7 @@ function applyCheck(
   return { strength: `${praise}: ${quoteAround(sentence.text, phrase)}.` };
 }
 
-/** The server adds the weakness for a missed word range, so this adds only the advice. */
+/** The server adds the weakness for a missed word range, so this gives none. */
 function checkLength({ words, wordRange }: ParsedEssay): Observation {
   const missingWordCount = (wordRange?.minWords ?? MIN_DEVELOPED_WORDS) - words.length;
   if (missingWordCount <= 0) return {};
@@ -62,6 +63,7 @@ function checkLength({ words, wordRange }: ParsedEssay): Observation {
     : 'Develop your ideas further';
   return {
     suggestion: `${goal}. Choose your shortest point and add a detail that helps your reader to understand it.`,
+    penalty: wordRange && Math.round((MAX_LENGTH_PENALTY * missingWordCount) / wordRange.minWords),
   };
 }
 
