@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy';
 import sortedUniqBy from 'lodash/sortedUniqBy';
 import type { DictionaryData } from '../src/content/dictionary';
 import { FREQUENCY_RADIX } from '../src/domain/spelling/dictionary';
+import { encodeSortedWords } from '../src/domain/spelling/frontCoding';
 import { countGlossTerms } from './dictionary/countGlossTerms';
 import { findIrregularForms } from './dictionary/findIrregularForms';
 import { rateWords, type RatedWord } from './dictionary/rateWords';
@@ -31,9 +32,9 @@ function createDictionaryData(ratedWords: RatedWord[]): DictionaryData {
     .map(({ word }) => word);
 
   return {
-    keys: [...keys].join(','),
+    keys: encodeSortedWords([...keys]),
     frequencies: entries.map(({ frequency }) => frequency.toString(FREQUENCY_RADIX)).join(''),
-    properNouns: entries.flatMap(({ key, word }) => (word === key ? [] : word)).join(','),
+    properNouns: encodeSortedWords(entries.flatMap(({ key, word }) => (word === key ? [] : word))),
     irregularForms: [...findIrregularForms(commonWords)].filter(([form]) => !keys.has(form)),
   };
 }

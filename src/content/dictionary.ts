@@ -1,7 +1,8 @@
 import once from 'lodash/once';
 import type { Dictionary } from '../domain/spelling/dictionary';
+import { decodeSortedWords } from '../domain/spelling/frontCoding';
 
-/** What `npm run build:dictionary` writes. Lists are comma-separated to keep the bundle small. */
+/** What `npm run build:dictionary` writes. */
 export interface DictionaryData {
   keys: string;
   frequencies: string;
@@ -13,9 +14,9 @@ export interface DictionaryData {
 export const loadDictionary = once((): Dictionary => {
   const data: DictionaryData = require('./dictionary.generated.json');
   return {
-    keys: data.keys.split(','),
+    keys: decodeSortedWords(data.keys),
     frequencies: data.frequencies,
-    properNouns: data.properNouns.split(','),
+    properNouns: decodeSortedWords(data.properNouns),
     irregularForms: new Map(data.irregularForms),
   };
 });

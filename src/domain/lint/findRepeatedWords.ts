@@ -43,7 +43,7 @@ function isAccidentalRepeat(word: WordToken, nextWord: WordToken, text: string):
   );
 }
 
-/** "Bora Bora", "Will Will come?" */
+/** "Bora Bora" is a name, but "I I" and "THE THE" are not. */
 function isName(word: WordToken): boolean {
-  return word.text.length > 1 && isCapitalized(word.text) && !hasInnerCapital(word.text);
+  return !/^i\b/.test(word.normalized) && isCapitalized(word.text) && !hasInnerCapital(word.text);
 }

@@ -5,7 +5,8 @@ const OMISSION_COSTS = {
   doubled: 1.9,
   punctuation: 1,
   space: 2.5,
-  silent: 1.7,
+  e: 1.7,
+  h: 1.7,
   vowel: 2.3,
   other: 2.7,
 };
@@ -13,7 +14,8 @@ const INSERTION_COSTS = {
   doubled: 1.5,
   punctuation: 3,
   space: 3,
-  silent: 1.7,
+  e: 1.7,
+  h: 3.5,
   vowel: 4.3,
   other: 4.4,
 };
@@ -72,7 +74,7 @@ function getLetterCosts(word: string, costs: typeof OMISSION_COSTS): number[] {
     if (letter === word.charAt(index - 1)) return costs.doubled;
     if (letter === "'" || letter === '-') return costs.punctuation;
     if (letter === ' ') return costs.space;
-    if (letter === 'e' || letter === 'h') return costs.silent;
+    if (letter === 'e' || letter === 'h') return costs[letter];
     return VOWELS.includes(letter) ? costs.vowel : costs.other;
   });
 }

@@ -3,7 +3,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedIndexOf from 'lodash/sortedIndexOf';
 import { normalizeWord, removePossessive } from '../text/normalizeWord';
 
-/** Sorted arrays load with one `split`; filling a `Map` of this size would block the Editor. */
+/** Sorted arrays need no index to be built, and keep the words of one first letter together. */
 export interface Dictionary {
   /** The key of every word and of common phrases (`a lot`), sorted. See `getDictionaryKey`. */
   keys: readonly string[];

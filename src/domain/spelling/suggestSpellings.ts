@@ -23,7 +23,18 @@ export function suggestSpellings(word: string, dictionary: Dictionary): string[]
 
   const spellings = rankCandidates(typedKey, isCapitalized(word), dictionary)
     .filter((key) => !INVALID_POSSESSIVE_PATTERN.test(key + suffix))
-    .map((key) => matchCase(prefix + (findProperNoun(key, dictionary) ?? key) + suffix, word))
+    .map((key) => matchCase(restoreCapitals(prefix + key + suffix, dictionary), word))
     .filter((spelling) => spelling !== word);
   return [...new Set(spellings)].slice(0, MAX_SUGGESTIONS);
+}
+
+/** `non-english` gives `non-English`, `london's` gives `London's` and `i'm` gives `I'm`. */
+function restoreCapitals(key: string, dictionary: Dictionary): string {
+  return (
+    findProperNoun(key, dictionary) ??
+    key.replace(
+      /(?<![a-z'])[a-z]+(?=[ -]|'s$|$)/g,
+      (part) => findProperNoun(part, dictionary) ?? part,
+    )
+  );
 }

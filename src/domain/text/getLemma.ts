@@ -15,9 +15,10 @@ const BASE_FORMS = new Set(
   `),
 );
 
-/** Inflections that the lemmatiser would resolve to a rare verb. */
+/** Plurals that the lemmatiser would resolve to a verb. */
 const LEMMAS_BY_WORD = new Map([
   ['halves', 'half'],
+  ['programmes', 'programme'],
   ['shelves', 'shelf'],
   ['thieves', 'thief'],
   ['wives', 'wife'],

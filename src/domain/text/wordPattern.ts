@@ -24,8 +24,12 @@ const WORD = `${ALPHANUMERIC_RUN}(?:(?:${WORD_JOINER}|${DIGIT_JOINER})${ALPHANUM
 /** `e.g`, `U.S.A`, `Ph.D` and `10p.m`, without the final full stop. */
 const DOTTED_ABBREVIATION = `(?:Ph|\\d{0,2}[A-Za-z])(?:\\.[A-Za-z]\\b)+`;
 
+/** Hermes tests a Unicode class range by range, so the usual cases are settled before those. */
+const PLAIN_WORD = '[a-zA-Z]+(?=[ ,])';
+const NOT_A_SEPARATOR = '(?![ ,.])';
+
 /** Matches each word of a text. It is global, so use it with `match` or `matchAll` only. */
 export const WORD_PATTERN = new RegExp(
-  [WEB_ADDRESS, EMAIL_OR_HOST, DOTTED_ABBREVIATION, WORD].join('|'),
+  `${NOT_A_SEPARATOR}(?:${PLAIN_WORD}|${WEB_ADDRESS}|${EMAIL_OR_HOST}|${DOTTED_ABBREVIATION}|${WORD})`,
   'gu',
 );
