@@ -1,0 +1,48 @@
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
+import { ScoreRing } from '../../components/ui/ScoreRing';
+import { Text } from '../../components/ui/Text';
+import { CARD_PADDING } from '../../constants/layout';
+import { describeResult, describeTimeTaken } from '../../domain/describeFeedback';
+import type { AnalysedEssay } from '../../domain/essay';
+import { EXAM_FORMATS } from '../../domain/examModes';
+import { formatCount } from '../../domain/formatCount';
+import { describeGoalDistance } from '../../domain/goal/describeGoal';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { usePreferencesStore } from '../../state/preferences';
+
+export function ScoreCard({ essay }: { essay: AnalysedEssay }): ReactElement {
+  const isShortScreen = useIsShortScreen();
+  const goal = usePreferencesStore((preferences) => preferences.goal);
+  const goalDistance = describeGoalDistance(goal, essay.mode, essay.feedback.overall);
+  const details = compact([formatCount(essay.wordCount, 'word'), describeTimeTaken(essay)]);
+  return (
+    <Card style={styles.card}>
+      <ScoreRing score={essay.feedback.overall} size={isShortScreen ? 84 : 104} />
+      <View style={styles.texts}>
+        <Text variant="caption" color="textSecondary">
+          {`${EXAM_FORMATS[essay.mode].label} · estimate`}
+        </Text>
+        <Text variant={isShortScreen ? 'title' : 'display'}>{describeResult(essay)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {details.join(' · ')}
+        </Text>
+        {goalDistance !== undefined && (
+          <View style={styles.goal}>
+            <Chip icon="trending-up" tone="primary" label={goalDistance} />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: CARD_PADDING },
+  texts: { flex: 1, gap: 2 },
+  goal: { flexDirection: 'row', marginTop: 4 },
+});
