@@ -1,0 +1,68 @@
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, TextInput, View, type StyleProp, type TextStyle } from 'react-native';
+
+import type {
+  HighlightedTextInputProps,
+  StyledSpan,
+} from '../../src/app/editor/HighlightedTextInput';
+
+/** A textarea has no styled ranges, so its text is transparent and the spans are drawn behind it. */
+export function PreviewHighlightedTextInput({
+  spans,
+  style,
+  ...props
+}: HighlightedTextInputProps): ReactElement {
+  const transparentText = { color: 'transparent', caretColor: props.selectionColor };
+  return (
+    <View style={styles.container}>
+      <View aria-hidden>
+        {splitParagraphs(spans).map((paragraphSpans, index) => (
+          <MemoizedParagraph key={index} spans={paragraphSpans} style={style} />
+        ))}
+      </View>
+      <TextInput
+        {...props}
+        value={spans.map(({ text }) => text).join('')}
+        style={[style, styles.input, transparentText]}
+      />
+    </View>
+  );
+}
+
+function splitParagraphs(spans: StyledSpan[]): StyledSpan[][] {
+  const paragraphs: StyledSpan[][] = [[]];
+  for (const span of spans) {
+    span.text.split('\n').forEach((text, lineIndex) => {
+      if (lineIndex > 0) paragraphs.push([]);
+      paragraphs.at(-1)?.push({ text, style: span.style });
+    });
+  }
+  return paragraphs;
+}
+
+interface ParagraphProps {
+  spans: StyledSpan[];
+  style: StyleProp<TextStyle>;
+}
+
+function Paragraph({ spans, style }: ParagraphProps): ReactElement {
+  return (
+    <Text style={style}>
+      {spans.map((span, index) => (
+        <Text key={index} style={span.style}>
+          {span.text}
+        </Text>
+      ))}
+      {'\n'}
+    </Text>
+  );
+}
+
+/** A keystroke renders and lays out only its own paragraph. */
+const MemoizedParagraph = memo(Paragraph, isEqual);
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  input: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
+});

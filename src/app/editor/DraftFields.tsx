@@ -1,0 +1,72 @@
+import { useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Text } from '../../components/ui/Text';
+import { GAP, GUTTER } from '../../constants/layout';
+import { TEXT_STYLES } from '../../constants/typography';
+import { BodyInput } from './BodyInput';
+import { useEditorState } from './EditorContext';
+import { QuestionCard } from './QuestionCard';
+import { SelectedMarkLocator } from './SelectedMarkLocator';
+import { TitleInput } from './TitleInput';
+
+const LINE_HEIGHT = TEXT_STYLES.essay.lineHeight;
+const MARK_SCROLL_MARGIN = 4 * LINE_HEIGHT;
+
+/** The scrolling page. It keeps the caret one line above a footer of `footerHeight`. */
+export function DraftFields({ footerHeight }: { footerHeight: number }): ReactElement {
+  const version = useEditorState(({ draft }) => draft.version);
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const headingHeightRef = useRef(0);
+
+  function scrollToMark(offsetY: number): void {
+    // While the keyboard is open, the scroll view returns to the caret.
+    Keyboard.dismiss();
+    const y = Math.max(0, headingHeightRef.current + offsetY - MARK_SCROLL_MARGIN);
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={footerHeight + LINE_HEIGHT}
+      disableScrollOnKeyboardHide
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      style={styles.page}
+      contentContainerStyle={styles.content}
+    >
+      <View
+        onLayout={({ nativeEvent }) => {
+          headingHeightRef.current = nativeEvent.layout.height;
+        }}
+        style={styles.heading}
+      >
+        {version > 1 && (
+          <Text variant="chip" color="primary">
+            Version {version}
+          </Text>
+        )}
+        <TitleInput />
+        <QuestionCard />
+      </View>
+      <View style={styles.body}>
+        <SelectedMarkLocator onLocate={scrollToMark} />
+        <BodyInput />
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: LINE_HEIGHT },
+  heading: { paddingTop: 4, paddingBottom: GAP },
+  body: { flexGrow: 1, minHeight: 4 * LINE_HEIGHT },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Footer } from '../../components/ui/Footer';
+import { useColors } from '../../components/ui/ThemeProvider';
+import { findSelectedMark } from '../../domain/editor/marks';
+import { useEditorState } from './EditorContext';
+import { EditorToolbar } from './EditorToolbar';
+import { MarkPanel } from './MarkPanel';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
+
+export function EditorFooter(): ReactElement {
+  const colors = useColors();
+  const mark = useEditorState(useShallow(findSelectedMark));
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasRoomForBoth = !useIsNarrowScreen() && !isKeyboardVisible;
+  return (
+    <Footer style={styles.footer}>
+      {mark && <MarkPanel mark={mark} />}
+      {mark && hasRoomForBoth && (
+        <View style={[styles.divider, { backgroundColor: colors.border }]} />
+      )}
+      {(!mark || hasRoomForBoth) && <EditorToolbar />}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: 8, paddingTop: 8 },
+  divider: { height: 1, marginTop: 4 },
+});

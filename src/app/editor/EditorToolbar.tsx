@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+import { ANALYSIS_COST_TENTHS, formatCredits } from '../../domain/credits';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useConsentGate } from '../shared/useConsentGate';
+import { AnalysisNotice } from './AnalysisNotice';
+import { useEditorSession, useEditorState } from './EditorContext';
+import { InsertButtons } from './InsertButtons';
+import { MarksButton } from './MarksButton';
+import { ReferenceButton } from './ReferenceButton';
+import { useAnalysisBlocker } from './useAnalysisBlocker';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
+import { WordCount } from './WordCount';
+
+const ANALYSE_LABEL = `Analyse · ${formatCredits(ANALYSIS_COST_TENTHS)}`;
+
+/** Shrinks to one row while the keyboard is open. */
+export function EditorToolbar(): ReactElement {
+  const navigation = useAppNavigation();
+  const { submitDraft } = useEditorSession();
+  const essayId = useEditorState(({ draft }) => draft.id);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isCompact = useIsNarrowScreen() || isKeyboardVisible;
+  const blocker = useAnalysisBlocker();
+  const { runWithConsent, consentSheet } = useConsentGate();
+  // Only a storage write can fail here, and the storage banner reports it.
+  const analysis = useAsyncAction(async () => {
+    await submitDraft();
+    navigation.replace('Feedback', { essayId });
+  });
+
+  const analyseButton = (
+    <Button
+      label={isKeyboardVisible ? 'Analyse' : ANALYSE_LABEL}
+      accessibilityLabel={ANALYSE_LABEL}
+      isCompact={isKeyboardVisible}
+      isDisabled={blocker !== undefined}
+      isLoading={analysis.isRunning}
+      onPress={() => runWithConsent(analysis.run)}
+      style={!isKeyboardVisible && styles.mainAction}
+    />
+  );
+
+  return (
+    <View style={styles.toolbar}>
+      {!isKeyboardVisible && <AnalysisNotice />}
+      <View style={styles.statusRow}>
+        <WordCount isCompact={isKeyboardVisible} />
+        <ReferenceButton isCompact={isCompact} />
+        <MarksButton isCompact={isCompact} />
+        {isKeyboardVisible && (
+          <>
+            {analyseButton}
+            <IconButton
+              icon="chevron-down"
+              label="Hide keyboard"
+              color="textSecondary"
+              onPress={Keyboard.dismiss}
+              style={styles.hideKeyboard}
+            />
+          </>
+        )}
+      </View>
+      {!isKeyboardVisible && (
+        <View style={styles.actionRow}>
+          <InsertButtons />
+          {analyseButton}
+        </View>
+      )}
+      {consentSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: 4 },
+  statusRow: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  actionRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  mainAction: { flex: 1, paddingHorizontal: 8 },
+  hideKeyboard: { marginLeft: -6, marginRight: -14 },
+});

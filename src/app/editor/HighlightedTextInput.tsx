@@ -1,0 +1,42 @@
+import { createContext, createElement, use, type ComponentType, type ReactElement } from 'react';
+import { Text, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+
+export interface StyledSpan {
+  text: string;
+  style?: TextStyle;
+}
+
+export interface HighlightedTextInputProps extends Omit<
+  TextInputProps,
+  'value' | 'selection' | 'children'
+> {
+  /** They must concatenate to the latest text, or the input loses keystrokes. */
+  spans: StyledSpan[];
+}
+
+function NativeHighlightedTextInput({ spans, ...props }: HighlightedTextInputProps): ReactElement {
+  return (
+    <TextInput {...props}>
+      <Text>
+        {spans.map(({ text, style }, index) =>
+          style ? (
+            <Text key={index} style={style}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+    </TextInput>
+  );
+}
+
+/** An entry point can provide another implementation. */
+export const HighlightedTextInputContext = createContext<ComponentType<HighlightedTextInputProps>>(
+  NativeHighlightedTextInput,
+);
+
+export function HighlightedTextInput(props: HighlightedTextInputProps): ReactElement {
+  return createElement(use(HighlightedTextInputContext), props);
+}

@@ -1,0 +1,86 @@
+import union from 'lodash/union';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/ui/Button';
+import { ChipButton } from '../../components/ui/Chip';
+import { ChipRow } from '../../components/ui/ChipRow';
+import { Text } from '../../components/ui/Text';
+import { loadDictionary } from '../../content/dictionary';
+import { ignoreHint, replaceHint } from '../../domain/editor/markActions';
+import type { HintMark } from '../../domain/editor/marks';
+import { suggestSpellings } from '../../domain/spelling/suggestSpellings';
+import { normalizeWord } from '../../domain/text/normalizeWord';
+import { useUserId } from '../../hooks/useUserId';
+import { playLightHaptic } from '../../services/haptics';
+import { updatePreferences, usePreferencesStore } from '../../state/preferences';
+import { runInBackground } from '../../state/runInBackground';
+import { useEditorSession } from './EditorContext';
+import { PanelDetails } from './PanelDetails';
+
+const MAX_SPELLINGS = 3;
+
+interface HintDetailsProps {
+  hint: HintMark;
+  markedText: string;
+}
+
+export function HintDetails({ hint, markedText }: HintDetailsProps): ReactElement {
+  const userId = useUserId();
+  const { updateState } = useEditorSession();
+  const personalWords = usePreferencesStore((preferences) => preferences.personalWords);
+  const isSpelling = hint.ruleId === 'spelling';
+  const spellings = useMemo(
+    () => (isSpelling ? suggestSpellings(markedText, loadDictionary()) : []),
+    [isSpelling, markedText],
+  );
+  const replacements = hint.replacements ?? spellings.slice(0, MAX_SPELLINGS);
+
+  function applyReplacement(replacement: string): void {
+    playLightHaptic();
+    updateState((state) => replaceHint(state, hint, replacement));
+  }
+
+  function hideHint(): void {
+    updateState((state) => ignoreHint(state, hint));
+  }
+
+  function addPersonalWord(): void {
+    runInBackground(
+      updatePreferences(userId, {
+        personalWords: union(personalWords, [normalizeWord(markedText)]),
+      }),
+    );
+    hideHint();
+  }
+
+  return (
+    <>
+      {spellings.length === 0 && (
+        <PanelDetails>
+          <Text>{hint.message}</Text>
+        </PanelDetails>
+      )}
+      <ChipRow>
+        {replacements.map((replacement) => (
+          <Button
+            key={replacement}
+            label={replacement}
+            accessibilityLabel={`Replace with ${replacement}`}
+            variant="secondary"
+            isCompact
+            onPress={() => applyReplacement(replacement)}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.actions}>
+        <ChipButton label="Ignore" icon="eye-off" onPress={hideHint} />
+        {isSpelling && <ChipButton label="Add to my words" icon="plus" onPress={addPersonalWord} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8, marginBottom: -8 },
+});

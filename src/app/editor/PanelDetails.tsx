@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+const MAX_HEIGHT_FRACTION = 0.2;
+
+/** Scrolls a long explanation, so that the panel leaves room for the essay. */
+export function PanelDetails({ children }: { children: ReactNode }): ReactElement {
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      style={{ maxHeight: (height - keyboardHeight) * MAX_HEIGHT_FRACTION }}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 2, paddingBottom: 8 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Text } from '../../components/ui/Text';
+import { EXAM_FORMATS, formatWordRange } from '../../domain/examModes';
+import { MAX_ESSAY_WORDS, MIN_ESSAY_WORDS } from '../../domain/limits';
+import { useDraftTask, useEditorState } from './EditorContext';
+
+export function WordCount({ isCompact }: { isCompact: boolean }): ReactElement {
+  const task = useDraftTask();
+  const mode = useEditorState(({ draft }) => draft.mode);
+  const wordCount = useEditorState(({ draft }) => draft.wordCount);
+  const range = task ?? EXAM_FORMATS[mode].wordRange;
+  const isOverRange = wordCount > (range?.maxWords ?? MAX_ESSAY_WORDS);
+  const unit = wordCount === 1 ? 'word' : 'words';
+
+  return (
+    <View style={styles.count}>
+      <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : undefined}>
+        <Text variant="chip" color={isOverRange ? 'warning' : 'text'}>
+          {wordCount.toLocaleString('en-GB')}
+        </Text>{' '}
+        {range && !isCompact ? `of ${formatWordRange(range)}` : unit}
+      </Text>
+      <ProgressBar
+        fraction={Math.min(1, wordCount / (range?.minWords ?? MIN_ESSAY_WORDS))}
+        height={4}
+        color={isOverRange ? 'warning' : 'accent'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flex: 1, gap: 4, marginRight: 4 },
+});

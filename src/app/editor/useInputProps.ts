@@ -1,0 +1,22 @@
+import type { TextInputProps } from 'react-native';
+
+import { useColors, useIsDark } from '../../components/ui/ThemeProvider';
+import { MAX_FONT_SCALE } from '../../constants/typography';
+
+/** The props of an Editor field: it grows with its text, and the phone corrects nothing in it. */
+export function useInputProps(): TextInputProps {
+  const colors = useColors();
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    textAlignVertical: 'top',
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    autoCorrect: false,
+    spellCheck: false,
+    keyboardAppearance: useIsDark() ? 'dark' : 'light',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    placeholderTextColor: colors.textSecondary,
+    selectionColor: colors.accent,
+  };
+}
