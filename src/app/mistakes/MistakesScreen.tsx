@@ -1,3 +1,26 @@
-export function MistakesScreen(): null {
-  return null;
+import { useCallback, type ReactElement } from 'react';
+
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useUserId } from '../../hooks/useUserId';
+import { loadDueExercises } from '../../state/mistakeReview';
+import { ErrorNotice } from '../shared/ErrorNotice';
+import { MistakesHeader } from './MistakesHeader';
+import { ReviewRound } from './ReviewRound';
+
+export function MistakesScreen(): ReactElement {
+  const userId = useUserId();
+  const {
+    value: exercises,
+    error,
+    isLoading,
+    reload,
+  } = useAsyncValue(useCallback(() => loadDueExercises(userId), [userId]));
+  if (exercises) return <ReviewRound initialExercises={exercises} onStartRound={reload} />;
+  return (
+    <Screen header={<MistakesHeader />}>
+      {isLoading ? <Skeleton cardCount={1} /> : <ErrorNotice error={error} onRetry={reload} />}
+    </Screen>
+  );
 }

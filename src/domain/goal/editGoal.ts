@@ -1,3 +1,4 @@
+import { formatISO } from 'date-fns/formatISO';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
@@ -45,4 +46,9 @@ export function suggestGoal(defaultMode: ExamMode): Goal {
   const mode =
     GOAL_MODES.find((goalMode) => EXAM_FORMATS[goalMode].examName === examName) ?? defaultMode;
   return changeGoalMode({ mode, targetOverall: DEFAULT_TARGET_OVERALL }, mode);
+}
+
+/** The local calendar date, in the form of `Goal.examDate`. */
+export function formatExamDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
 }

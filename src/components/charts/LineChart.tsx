@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { CARD_PADDING, GUTTER } from '../../constants/layout';
+import { MAX_FONT_SCALE } from '../../constants/typography';
+import { SvgLabel } from '../sourceMaterial/chart/SvgLabel';
+import { useColors } from '../ui/ThemeProvider';
+import { ChartAxes } from './ChartAxes';
+import { ChartSeries } from './ChartSeries';
+import { calculateLayout, type LineChartLayout } from './lineChartLayout';
+import { PointButtons, type PointAction } from './PointButtons';
+
+const FONT_SIZE = 11;
+
+interface Threshold {
+  value: number;
+  label: string;
+}
+
+interface LineChartProps {
+  /** In time order. */
+  points: { timestamp: number; value: number }[];
+  /** The axis extends from these values to round numbers. */
+  valueRange: [min: number, max: number];
+  /** What a screen reader says in place of the picture. */
+  summary: string;
+  threshold?: Threshold;
+  /** One for each point. */
+  pointActions?: PointAction[];
+}
+
+export function LineChart({
+  points,
+  valueRange,
+  summary,
+  threshold,
+  pointActions,
+}: LineChartProps): ReactElement {
+  const window = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  // Assuming a full-width card until the first layout lets the chart appear in the first frame.
+  const width = measuredWidth || window.width - 2 * (GUTTER + CARD_PADDING);
+  const fontSize = FONT_SIZE * Math.min(window.fontScale, MAX_FONT_SCALE);
+  const layout = calculateLayout({ pointCount: points.length, valueRange, width, fontSize });
+  const values = points.map((point) => point.value);
+
+  return (
+    <View
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      style={{ height: layout.height }}
+    >
+      <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
+        <Svg width={width} height={layout.height}>
+          <ChartAxes layout={layout} timestamps={points.map((point) => point.timestamp)} />
+          {threshold && <ThresholdLine layout={layout} firstValue={values[0]} {...threshold} />}
+          <ChartSeries layout={layout} values={values} hasDots={pointActions !== undefined} />
+        </Svg>
+      </View>
+      {pointActions && <PointButtons layout={layout} actions={pointActions} />}
+    </View>
+  );
+}
+
+interface ThresholdLineProps extends Threshold {
+  layout: LineChartLayout;
+  firstValue?: number;
+}
+
+/** The label goes on the side of the line away from the start of the series, if there is room. */
+function ThresholdLine({
+  layout,
+  value,
+  label,
+  firstValue = value,
+}: ThresholdLineProps): ReactElement {
+  const colors = useColors();
+  const { plot, fontSize, getY } = layout;
+  const y = getY(value);
+  const labelHeight = fontSize * 1.4;
+  const isLabelAbove = firstValue <= value ? y > labelHeight : y + labelHeight > plot.bottom;
+  return (
+    <>
+      <Line
+        x1={plot.left}
+        x2={plot.right}
+        y1={y}
+        y2={y}
+        stroke={colors.info}
+        strokeWidth={1.25}
+        strokeDasharray="4 4"
+      />
+      <SvgLabel
+        x={plot.left + 4}
+        y={isLabelAbove ? y - fontSize / 2 : y + labelHeight}
+        fontSize={fontSize}
+        fill={colors.info}
+        textAnchor="start"
+      >
+        {label}
+      </SvgLabel>
+    </>
+  );
+}
