@@ -1,25 +1,28 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { detectTextDirection } from '../domain/text/detectTextDirection';
+import { detectTextDirection, type TextDirection } from '../domain/text/detectTextDirection';
 import { Text } from './ui/Text';
 
 /** Android ignores `writingDirection` and follows the first strong character of each paragraph. */
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
 interface DirectionalTextProps extends ComponentProps<typeof Text> {
-  /** Sets the direction. It is also the content, unless `children` give a styled form of it. */
+  /** The content, unless `children` give a styled form of it. */
   text: string;
+  /** Detected from `text` by default. */
+  direction?: TextDirection;
 }
 
 /** For text that can be in the learner's own language, such as an explanation or a tutor reply. */
 export function DirectionalText({
   text,
+  direction = detectTextDirection(text),
   children,
   style,
   ...props
 }: DirectionalTextProps): ReactElement {
-  if (detectTextDirection(text) === 'ltr') {
+  if (direction === 'ltr') {
     return (
       <Text {...props} style={style}>
         {children ?? text}

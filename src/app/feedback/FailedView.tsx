@@ -10,7 +10,6 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ANALYSIS_COST_TENTHS, formatCredits } from '../../domain/credits';
 import { getDisplayTitle, type Essay } from '../../domain/essay';
-import { isRefundedFailure } from '../../domain/isRefundedFailure';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBalanceTenths } from '../../hooks/useBalanceTenths';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,6 +22,7 @@ import { ErrorNotice } from '../shared/ErrorNotice';
 import { OfflineNotice } from '../shared/OfflineNotice';
 import { useConsentGate } from '../shared/useConsentGate';
 import { ButtonRow } from './ButtonRow';
+import { describeCharge } from './describeCharge';
 import { SubmittedEssayCard } from './SubmittedEssayCard';
 
 const COST_LABEL = formatCredits(ANALYSIS_COST_TENTHS);
@@ -30,9 +30,6 @@ const COST_LABEL = formatCredits(ANALYSIS_COST_TENTHS);
 export function FailedView({ essay }: { essay: Essay }): ReactElement {
   const navigation = useAppNavigation();
   const reason = essay.failureReason ?? 'unexpected';
-  const chargeLabel = isRefundedFailure(reason)
-    ? 'Your credit was returned'
-    : 'You were not charged';
   return (
     <Screen
       header={
@@ -52,7 +49,7 @@ export function FailedView({ essay }: { essay: Essay }): ReactElement {
           title="No feedback this time"
           message={`${REASON_MESSAGES[reason]} Your essay is safe.`}
         >
-          <Chip icon="check" tone="primary" label={chargeLabel} />
+          <Chip icon="check" tone="primary" label={describeCharge(reason)} />
         </EmptyState>
       </Card>
       <SubmittedEssayCard essay={essay} />

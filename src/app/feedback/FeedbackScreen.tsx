@@ -1,33 +1,21 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { isAnalysed, type Essay } from '../../domain/essay';
+import { isAnalysed } from '../../domain/essay';
 import { useEssay } from '../../hooks/useEssay';
 import type { ScreenProps } from '../navigation/routes';
 import { AnalysingView } from './AnalysingView';
 import { FailedView } from './FailedView';
 import { ResultView } from './ResultView';
 import { UnavailableEssayView } from './UnavailableEssayView';
+import { useOutcomeAnnouncement } from './useOutcomeAnnouncement';
 
 export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement {
   const { essay, isLoading } = useEssay(route.params.essayId);
-  useOutcomeAnnouncement(essay?.status);
+  const isAnalysing = essay?.status === 'analysing';
+  const outcome = essay?.feedback ? 'Your feedback is ready' : 'No feedback this time';
+  useOutcomeAnnouncement(isAnalysing, outcome);
 
   if (!essay) return <UnavailableEssayView title="Feedback" isLoading={isLoading} />;
   if (isAnalysed(essay)) return <ResultView key={essay.id} essay={essay} />;
-  if (essay.status === 'analysing') return <AnalysingView essay={essay} />;
-  return <FailedView essay={essay} />;
-}
-
-/** Tells a screen reader user that the wait is over. */
-function useOutcomeAnnouncement(status: Essay['status'] | undefined): void {
-  const previousStatusRef = useRef(status);
-  useEffect(() => {
-    if (previousStatusRef.current === 'analysing' && status !== 'analysing') {
-      AccessibilityInfo.announceForAccessibility(
-        status === 'analysed' ? 'Your feedback is ready' : 'No feedback this time',
-      );
-    }
-    previousStatusRef.current = status;
-  }, [status]);
+  return isAnalysing ? <AnalysingView essay={essay} /> : <FailedView essay={essay} />;
 }
