@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'd3-',
   'internmap',
-  'double-metaphone',
   'marked',
 ];
 

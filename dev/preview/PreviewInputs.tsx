@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { AppleSignInButtonContext } from '../../src/app/account/AppleSignInButton';
 import { HighlightedTextInputContext } from '../../src/app/editor/HighlightedTextInput';
 import { DateFieldContext } from '../../src/app/goal/DateField';
+import { PreviewAppleButton } from '../socialAuth/PreviewAppleButton';
 import { PreviewDateField } from './PreviewDateField';
 import { PreviewHighlightedTextInput } from './PreviewHighlightedTextInput';
 
@@ -9,7 +11,11 @@ import { PreviewHighlightedTextInput } from './PreviewHighlightedTextInput';
 export function PreviewInputs({ children }: { children: ReactNode }): ReactElement {
   return (
     <HighlightedTextInputContext value={PreviewHighlightedTextInput}>
-      <DateFieldContext value={PreviewDateField}>{children}</DateFieldContext>
+      <DateFieldContext value={PreviewDateField}>
+        <AppleSignInButtonContext value={{ Button: PreviewAppleButton }}>
+          {children}
+        </AppleSignInButtonContext>
+      </DateFieldContext>
     </HighlightedTextInputContext>
   );
 }

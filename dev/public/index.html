@@ -26,6 +26,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

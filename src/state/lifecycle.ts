@@ -7,6 +7,7 @@ import { isStorageFromNewerRelease, recordFormatVersion } from '../storage/forma
 import { watchConnectivity } from './connectivity';
 import { loadDeviceSettings, recordSignIn } from './device';
 import { loadUserData } from './loadUserData';
+import { loadGuestPuzzleResults } from './puzzleResults';
 import { runInBackground } from './runInBackground';
 import { useSessionStore } from './session';
 import { watchStorageProblems } from './storageProblem';
@@ -64,6 +65,7 @@ async function rememberUser(user: AuthUser | undefined): Promise<void> {
 async function openSession(userId: string | undefined): Promise<void> {
   useSessionStore.setState({ status: 'loading', userId });
   if (userId) await loadUserData(userId);
+  else await loadGuestPuzzleResults();
   useSessionStore.setState({ status: 'ready' });
   synchroniseWithServer();
 }

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import chunk from 'lodash/chunk';
 import type { z } from 'zod';
 
 import { getScopePrefix, type Scope } from './keys';
 import { reportStorageProblem, StorageWriteError } from './storageProblems';
+
+/** On a phone, multiGet takes time quadratic in its number of keys. */
+const READ_BATCH_SIZE = 250;
 
 const unreadableKeys = new Set<string>();
 const erasedScopes = new Set<Scope>();
@@ -22,8 +26,9 @@ export async function readRecords<Value>(
   names: string[],
   schema: z.ZodType<Value>,
 ): Promise<Value[]> {
-  if (names.length === 0) return [];
-  const entries = await readTexts(names.map((name) => getScopePrefix(scope) + name));
+  const keys = names.map((name) => getScopePrefix(scope) + name);
+  const entries: TextEntry[] = [];
+  for (const batch of chunk(keys, READ_BATCH_SIZE)) entries.push(...(await readTexts(batch)));
   return entries.flatMap(([key, text]) => {
     if (text === null) return [];
     try {

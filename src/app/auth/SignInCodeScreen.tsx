@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_RESEND_SECONDS } from '../../domain/limits';
 import { signInWithEmailCode } from '../../firebase/auth';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -53,13 +54,18 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
         isLoading={verification.isRunning}
         onPress={() => verification.run(code)}
       />
-      <Button
-        label={resendSeconds > 0 ? `Send a new code in ${resendSeconds} s` : 'Send a new code'}
-        variant="gradientText"
-        isDisabled={resendSeconds > 0}
-        isLoading={resend.isRunning}
-        onPress={resend.run}
-      />
+      {resendSeconds > 0 ? (
+        <Text color="onGradient" align="center">
+          You can ask for a new code in {resendSeconds} s
+        </Text>
+      ) : (
+        <Button
+          label="Send a new code"
+          variant="gradientOutline"
+          isLoading={resend.isRunning}
+          onPress={resend.run}
+        />
+      )}
     </SignedOutScreen>
   );
 }

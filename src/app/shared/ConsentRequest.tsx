@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
 import { RowList } from '../../components/ui/ListRow';
-import { useUserId } from '../../hooks/useUserId';
-import { updatePreferences } from '../../state/preferences';
-import { runInBackground } from '../../state/runInBackground';
+import { useUpdatePreferences } from '../../hooks/useUpdatePreferences';
 import { ConsentPoints } from './ConsentPoints';
 
 interface ConsentRequestProps {
@@ -14,10 +12,10 @@ interface ConsentRequestProps {
 
 /** The content of the consent sheet. A sheet that is already open shows it in place. */
 export function ConsentRequest({ onAgree, onDecline }: ConsentRequestProps): ReactElement {
-  const userId = useUserId();
+  const updatePreferences = useUpdatePreferences();
 
   function giveConsent(): void {
-    runInBackground(updatePreferences(userId, { hasAiConsent: true }));
+    updatePreferences({ hasAiConsent: true });
     onAgree?.();
   }
 

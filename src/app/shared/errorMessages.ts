@@ -1,6 +1,11 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 
+import {
+  BackupFileError,
+  MAX_BACKUP_MEGABYTES,
+  type BackupProblem,
+} from '../../domain/backup/backupFile';
 import type { ErrorReason } from '../../domain/errorReasons';
 import { formatCount } from '../../domain/formatCount';
 import { MAX_ESSAY_WORDS, MIN_ESSAY_WORDS } from '../../domain/limits';
@@ -45,7 +50,17 @@ export const STORAGE_PROBLEM_MESSAGES: Record<StorageProblem, string> = {
     'One saved item is damaged and cannot be opened. We kept it, and everything else is safe.',
 };
 
+const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
+  'too-large': `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
+  foreign: 'This file is not a Greenpen backup.',
+  'newer-version': 'This backup is from a newer version of Greenpen. Update the app first.',
+  damaged: 'This backup is damaged or incomplete. Export it again if you can.',
+};
+
 export function describeError(error: unknown): string {
+  if (error instanceof BackupFileError) {
+    return `${BACKUP_PROBLEM_MESSAGES[error.problem]} Nothing was changed.`;
+  }
   if (error instanceof StorageWriteError) return STORAGE_PROBLEM_MESSAGES['write-failed'];
   if (!(error instanceof CallError)) return REASON_MESSAGES.unexpected;
   const { reason, retryAt } = error.details;

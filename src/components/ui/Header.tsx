@@ -14,6 +14,7 @@ const OVERLAP_HEIGHT = 60;
 
 interface HeaderProps {
   title?: string;
+  subtitle?: string;
   onBack?: () => void;
   /** Shown after the back button, in place of a title or beside it. */
   leading?: ReactNode;
@@ -23,6 +24,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  subtitle,
   onBack,
   leading,
   trailing,
@@ -50,6 +52,11 @@ export function Header({
             numberOfLines={onBack ? 1 : 2}
           >
             {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color={color}>
+            {subtitle}
           </Text>
         )}
       </View>

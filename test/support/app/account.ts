@@ -42,6 +42,7 @@ export async function seedAccount({
 
 /** Seeds an account and loads its stores, for state tests that render nothing. */
 export async function openAccount(options: AccountOptions = {}) {
+  watchStorageProblems();
   await seedAccount(options);
   await restartSession(options.userId);
 }

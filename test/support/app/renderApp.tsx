@@ -4,6 +4,8 @@ import { act, renderAsync, screen, userEvent } from '@testing-library/react-nati
 import { App } from '../../../src/app/App';
 import type { StackParamList, TabParamList } from '../../../src/app/navigation/routes';
 import { provideServices, type Services } from '../../../src/services/services';
+import { createFakeBillingClient } from '../../fakes/fakeBillingClient';
+import { createFakeSocialAuthProvider } from '../../fakes/fakeSocialAuthProvider';
 import { seedAccount, type AccountOptions } from './account';
 
 interface LaunchOptions {
@@ -21,7 +23,11 @@ export async function launchApp({ tab, route, params, services }: LaunchOptions 
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
     now: Date.now(),
   });
-  provideServices({ ...services } as Services);
+  provideServices({
+    billingClient: createFakeBillingClient(),
+    socialAuthProvider: createFakeSocialAuthProvider(),
+    ...services,
+  } as Services);
   const tabsRoute = { name: 'Tabs', params: { screen: tab ?? 'Home' } };
   const routes = route ? [tabsRoute, { name: route, params }] : [tabsRoute];
   await renderAsync(<App initialNavigationState={tab || route ? { routes } : undefined} />);

@@ -7,6 +7,7 @@ import { useConnectivityStore } from '../../../src/state/connectivity';
 import { useSessionStore } from '../../../src/state/session';
 import { dismissStorageProblem } from '../../../src/state/storageProblem';
 import { resetFakeFirebase } from '../../fakes/fakeFirebase';
+import { restoreWrites } from './storageFaults';
 
 jest.mock('firebase/auth', () => require('../../fakes/fakeFirebase').fakeAuthModule);
 jest.mock('firebase/functions', () => require('../../fakes/fakeFirebase').fakeFunctionsModule);
@@ -37,6 +38,11 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
+// Metro takes this module's source. Its CommonJS build hides the gestures from the worklets plugin.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 // FlashList renders no rows until it has measured them, and its own jestSetup is broken in 2.0.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -53,6 +59,7 @@ afterEach(async () => {
   useConnectivityStore.setState({ isOnline: true });
   dismissStorageProblem();
   resetFakeFirebase();
+  restoreWrites();
   await AsyncStorage.clear();
   jest.useRealTimers();
 });

@@ -38,3 +38,10 @@ export async function signUp(page: Page, email = createEmail()) {
   await signIn(page, email);
   return email;
 }
+
+/** Starts on Home, and ends on the sign-in screen. */
+export async function signOut(page: Page) {
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+}

@@ -1,0 +1,31 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import type { ExamMode } from '../../domain/examModes';
+import { formatCount } from '../../domain/formatCount';
+import {
+  groupIntoChains,
+  groupIntoPeriods,
+  searchChains,
+  type HistorySection,
+} from '../../domain/history';
+import { useEssayStore } from '../../state/essays';
+
+export function useHistorySections(
+  mode: ExamMode | undefined,
+  query: string,
+  now: number,
+): HistorySection[] {
+  const summaries = useEssayStore((state) => state.summaries);
+  const deferredQuery = useDeferredValue(query.trim());
+  const chains = useMemo(
+    () => groupIntoChains(summaries.filter((summary) => !mode || summary.mode === mode)),
+    [summaries, mode],
+  );
+  return useMemo(() => {
+    if (deferredQuery === '') return groupIntoPeriods(chains, now);
+    const matches = searchChains(chains, deferredQuery);
+    return matches.length > 0
+      ? [{ title: formatCount(matches.length, 'result'), chains: matches }]
+      : [];
+  }, [chains, deferredQuery, now]);
+}

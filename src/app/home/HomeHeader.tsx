@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/ui/Button';
+import { GradientHeader } from '../../components/ui/Header';
+import { IconButton } from '../../components/ui/IconButton';
+import { GAP } from '../../constants/layout';
+import { MAX_DRAFT_LENGTH } from '../../domain/limits';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { BalanceChip } from '../shared/BalanceChip';
+
+interface HomeHeaderProps {
+  title: string;
+  subtitle: string;
+}
+
+export function HomeHeader({ title, subtitle }: HomeHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <GradientHeader
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <>
+          <BalanceChip tone="gradient" />
+          <IconButton
+            icon="settings"
+            label="Settings"
+            color="onGradient"
+            onPress={() => navigation.navigate('Settings')}
+            style={styles.settings}
+          />
+        </>
+      }
+    >
+      <View style={styles.actions}>
+        <Button
+          label="New essay"
+          icon="edit-3"
+          variant="gradientFilled"
+          onPress={() => navigation.navigate('Editor')}
+          style={styles.mainAction}
+        />
+        <Button
+          label="Scan"
+          icon="camera"
+          variant="gradientShaded"
+          onPress={() => navigation.navigate('Camera', { remainingLength: MAX_DRAFT_LENGTH })}
+        />
+      </View>
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { marginRight: -10 },
+  actions: { flexDirection: 'row', gap: GAP, marginTop: 10 },
+  mainAction: { flex: 1 },
+});
