@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { mergeImportedEssay } from '../domain/backup/mergeBackup';
 import { isEditable, type Essay } from '../domain/essay';
 import type { EssaySummary } from '../domain/essaySummary';
 import { readEssay, readSummaries, removeEssay, writeEssay } from '../storage/essayRecords';
@@ -54,6 +55,20 @@ export function updateEssay(
     const essay = { ...storedEssay, ...getChanges(storedEssay) };
     await storeEssay(userId, essay);
     return essay;
+  });
+}
+
+/** Merges essays from a backup. Returns how many were added or replaced. */
+export function importEssays(userId: string, importedEssays: Essay[]): Promise<number> {
+  const scope = getUserScope(userId);
+  return essayMutex.runExclusive(async () => {
+    let changedCount = 0;
+    for (const importedEssay of importedEssays) {
+      const essays = mergeImportedEssay(await readEssay(scope, importedEssay.id), importedEssay);
+      for (const essay of essays) await writeEssay(scope, essay);
+      if (essays.length > 0) changedCount += 1;
+    }
+    return changedCount;
   });
 }
 

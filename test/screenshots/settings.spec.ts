@@ -1,0 +1,37 @@
+import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
+import { captureScreen } from '../support/browser/captureScreen';
+import { test } from '../support/browser/fixtures';
+import { signUp } from '../support/browser/signIn';
+import { seedRecords } from '../support/browser/storage';
+
+const DESTINATIONS = [
+  { name: 'settings-mode', openLabel: /^Default mode/, closeLabel: 'Close' },
+  { name: 'settings-language', openLabel: /^Explanation language/, closeLabel: 'Close' },
+  { name: 'settings-words-empty', openLabel: /^My words/, closeLabel: 'Back' },
+  { name: 'settings-appearance', openLabel: /^Appearance/, closeLabel: 'Close' },
+  { name: 'settings-privacy', openLabel: 'Privacy', closeLabel: 'Back' },
+  { name: 'settings-about', openLabel: 'About', closeLabel: 'Back' },
+  { name: 'settings-sign-out', openLabel: 'Sign out', closeLabel: 'Cancel' },
+];
+
+test('settings', async ({ page }) => {
+  await signUp(page);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await captureScreen(page, 'settings');
+
+  for (const { name, openLabel, closeLabel } of DESTINATIONS) {
+    await page.getByRole('button', { name: openLabel }).click();
+    await captureScreen(page, name);
+    await page.getByRole('button', { name: closeLabel, exact: true }).click();
+  }
+});
+
+test('personal dictionary', async ({ page }) => {
+  await signUp(page);
+  await seedRecords(page, {
+    preferences: { ...DEFAULT_PREFERENCES, personalWords: ['jollof', 'hygge', 'tuktuk'] },
+  });
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^My words/ }).click();
+  await captureScreen(page, 'settings-words');
+});
