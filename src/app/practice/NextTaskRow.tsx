@@ -14,7 +14,7 @@ export function NextTaskRow(): ReactElement {
   const navigation = useAppNavigation();
   const progressList = useTaskProgress();
   const task = findCurrentTask(progressList);
-  if (task) return <TaskRow task={task} />;
+  if (task) return <CurrentTaskRow task={task} />;
   return (
     <ListRow
       title={`All ${progressList.length} tasks passed`}
@@ -25,7 +25,7 @@ export function NextTaskRow(): ReactElement {
   );
 }
 
-function TaskRow({ task }: { task: Task }): ReactElement {
+function CurrentTaskRow({ task }: { task: Task }): ReactElement {
   const navigation = useAppNavigation();
   const { draft } = useTaskEssays(task.id);
   return (

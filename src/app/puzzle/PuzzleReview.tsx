@@ -29,9 +29,7 @@ export function PuzzleReview({ play }: { play: Play }): ReactElement {
       <RowCard>
         <ListRow
           title={outcome}
-          subtitle={
-            isSolved ? 'Here is why this order works.' : 'Here is the right order, and why.'
-          }
+          subtitle={getReviewNote(play)}
           leading={
             isSolved ? (
               <IconSquare icon="check" isFilled />
@@ -51,6 +49,13 @@ export function PuzzleReview({ play }: { play: Play }): ReactElement {
       ))}
     </>
   );
+}
+
+function getReviewNote({ status, isRetry }: Play): string {
+  if (status === 'failed') return 'Here is the right order.';
+  return isRetry
+    ? 'Good practice! Only a first check counts, so this puzzle will come back.'
+    : 'Here is why this order works.';
 }
 
 interface ReviewedSentenceProps {

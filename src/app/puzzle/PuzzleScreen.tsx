@@ -94,7 +94,7 @@ function PuzzleHeading({ play }: { play: Play }): ReactElement {
       <Text variant="caption" color="textSecondary">
         {play.status === 'ordering'
           ? 'Hold and drag the sentences into order.'
-          : `${describeSolvedCount(PUZZLES[play.difficulty], results)} at the first check`}
+          : `${describeSolvedCount(PUZZLES[play.difficulty], results)} at this level`}
       </Text>
     </View>
   );

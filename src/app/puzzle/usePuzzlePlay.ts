@@ -18,6 +18,7 @@ export interface Play {
   order: PuzzleSentence[];
   moveCount: number;
   status: 'ordering' | 'solved' | 'failed';
+  isRetry: boolean;
 }
 
 interface PlayControls {
@@ -57,7 +58,7 @@ export function usePuzzlePlay(): PlayControls {
     startPlay: (difficulty) => setPlay(createPlay(difficulty, results)),
     applyMove,
     checkOrder,
-    retryPlay: () => setPlay({ ...play, status: 'ordering' }),
+    retryPlay: () => setPlay({ ...play, status: 'ordering', isRetry: true }),
   };
 }
 
@@ -70,5 +71,6 @@ function createPlay(difficulty: Difficulty, results: PuzzleResult[]): Play {
     order: shuffleSentences(puzzle),
     moveCount: 0,
     status: 'ordering',
+    isRetry: false,
   };
 }

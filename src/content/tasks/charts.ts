@@ -7,9 +7,9 @@ export const SPORTS_CENTRE_TABLE: SourceMaterialOf<'chart'> = {
   unit: 'people',
   categories: ['Swimming', 'Football', 'Gym', 'Yoga'],
   series: [
-    { name: 'Under 18', values: [320, 450, 60, 20] },
-    { name: '18 to 49', values: [300, 210, 640, 180] },
-    { name: '50 and over', values: [340, 30, 150, 260] },
+    { name: '5–17', values: [320, 450, 60, 20] },
+    { name: '18–49', values: [300, 210, 640, 180] },
+    { name: '50+', values: [340, 30, 150, 260] },
   ],
 };
 

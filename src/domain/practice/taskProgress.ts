@@ -45,6 +45,10 @@ export function findCurrentTask(progressList: TaskProgress[]): Task | undefined 
   return progressList.find((progress) => !progress.isPassed)?.task;
 }
 
+export function countPassedTasks(progressList: TaskProgress[]): number {
+  return progressList.filter((progress) => progress.isPassed).length;
+}
+
 export function findFirstPass(task: Task, attempts: TaskAttempt[]): TaskAttempt | undefined {
   const passes = attempts.filter(
     ({ taskId, overall }) => taskId === task.id && overall >= task.unlockScore,

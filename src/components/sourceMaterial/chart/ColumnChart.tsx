@@ -3,24 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/ThemeProvider';
 import {
   createColumnScale,
   createValueScale,
-  getPaletteColor,
   LABEL_FONT_SIZE,
   type ChartLayout,
 } from './chartLayout';
 import { formatChartValue } from './chartText';
 import { Legend } from './Legend';
 import { SvgLabel } from './SvgLabel';
+import { usePalette } from './usePalette';
 
 const HEIGHT = 160;
 const LABEL_GAP = 5;
 
 export function ColumnChart(layout: ChartLayout): ReactElement {
   const { chart, width, fontScale } = layout;
-  const colors = useColors();
+  const palette = usePalette();
   const fontSize = LABEL_FONT_SIZE * fontScale;
   const categoryWidth = width / chart.categories.length;
   const columnScale = createColumnScale(layout);
@@ -38,7 +37,7 @@ export function ColumnChart(layout: ChartLayout): ReactElement {
                   width={columnWidth}
                   height={HEIGHT - yScale(value)}
                   rx={5}
-                  fill={colors[getPaletteColor(seriesIndex)]}
+                  fill={palette[seriesIndex]}
                 />
                 <SvgLabel x={columnWidth / 2} y={-LABEL_GAP} fontSize={fontSize}>
                   {formatChartValue(chart, value)}

@@ -67,7 +67,8 @@ function calculateColumnWidth({ chart, width, fontScale }: ChartLayout): number 
   const fontSize = TEXT_STYLES.caption.fontSize * fontScale;
   const cellTexts = [...chart.series.map(({ name }) => name), ...listValueLabels(chart)];
   const minColumnWidth = estimateWrappedWidth(cellTexts, fontSize) + CELL_GAP;
-  const minCategoryWidth = estimateWrappedWidth(chart.categories, fontSize) + SWATCH_WIDTH;
+  const categoryPadding = chart.chartType === 'pie' ? SWATCH_WIDTH + CELL_GAP : CELL_GAP;
+  const minCategoryWidth = estimateWrappedWidth(chart.categories, fontSize) + categoryPadding;
   const freeWidth = width - minCategoryWidth - minColumnWidth * chart.series.length;
   return freeWidth < 0 ? undefined : minColumnWidth + freeWidth / (chart.series.length + 1);
 }

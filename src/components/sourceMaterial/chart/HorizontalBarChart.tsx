@@ -4,15 +4,10 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { TEXT_STYLES } from '../../../constants/typography';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/ThemeProvider';
-import {
-  createValueScale,
-  estimateMaxTextWidth,
-  getPaletteColor,
-  type ChartLayout,
-} from './chartLayout';
+import { createValueScale, estimateMaxTextWidth, type ChartLayout } from './chartLayout';
 import { formatChartValue, listValueLabels } from './chartText';
 import { Legend } from './Legend';
+import { usePalette } from './usePalette';
 
 const BAR_HEIGHT = 14;
 const LABEL_GAP = 6;
@@ -22,7 +17,7 @@ const MIN_BAR_WIDTH = 2;
 
 /** The bar chart for data whose labels or number of bars do not fit in columns. */
 export function HorizontalBarChart({ chart, width, fontScale }: ChartLayout): ReactElement {
-  const colors = useColors();
+  const palette = usePalette();
   const labelWidth = estimateMaxTextWidth(
     listValueLabels(chart),
     TEXT_STYLES.caption.fontSize * fontScale,
@@ -41,7 +36,7 @@ export function HorizontalBarChart({ chart, width, fontScale }: ChartLayout): Re
             return (
               <View key={seriesIndex} style={styles.bar}>
                 <Svg {...size}>
-                  <Rect {...size} rx={4} fill={colors[getPaletteColor(seriesIndex)]} />
+                  <Rect {...size} rx={4} fill={palette[seriesIndex]} />
                 </Svg>
                 <Text variant="caption" color="textSecondary" style={styles.value}>
                   {formatChartValue(chart, value)}

@@ -5,9 +5,8 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { CARD_PADDING } from '../../../constants/layout';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/ThemeProvider';
-import { getPaletteColor } from './chartLayout';
 import type { Chart } from './chartText';
+import { usePalette } from './usePalette';
 
 const MARKER_TYPES = [symbolCircle, symbolSquare, symbolTriangle, symbolDiamond];
 const MARKER_AREA = 48;
@@ -33,13 +32,13 @@ interface SwatchProps {
 }
 
 export function Swatch({ index, isMarker = false }: SwatchProps): ReactElement {
-  const colors = useColors();
+  const palette = usePalette();
   return (
     <Svg width={14} height={14} style={styles.swatch}>
       {isMarker ? (
         <Marker seriesIndex={index} x={7} y={7} />
       ) : (
-        <Rect x={1} y={1} width={12} height={12} rx={4} fill={colors[getPaletteColor(index)]} />
+        <Rect x={1} y={1} width={12} height={12} rx={4} fill={palette[index]} />
       )}
     </Svg>
   );
@@ -53,11 +52,9 @@ interface MarkerProps {
 
 /** Each series has its own shape, so lines differ by more than colour. */
 export function Marker({ seriesIndex, x, y }: MarkerProps): ReactElement {
-  const colors = useColors();
+  const palette = usePalette();
   const path = symbol(MARKER_TYPES[seriesIndex], MARKER_AREA)() ?? '';
-  return (
-    <Path d={path} transform={`translate(${x} ${y})`} fill={colors[getPaletteColor(seriesIndex)]} />
-  );
+  return <Path d={path} transform={`translate(${x} ${y})`} fill={palette[seriesIndex]} />;
 }
 
 const styles = StyleSheet.create({

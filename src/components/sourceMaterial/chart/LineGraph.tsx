@@ -1,20 +1,20 @@
-import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import Svg, { G, Line, Path } from 'react-native-svg';
 
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/ThemeProvider';
+import { createCategoryAxis } from './categoryAxis';
 import {
   createValueScale,
   estimateMaxTextWidth,
-  getPaletteColor,
   LABEL_FONT_SIZE,
   type ChartLayout,
 } from './chartLayout';
 import { formatChartValue, type Chart } from './chartText';
 import { Legend, Marker } from './Legend';
 import { SvgLabel } from './SvgLabel';
+import { usePalette } from './usePalette';
 
 const PLOT_HEIGHT = 190;
 const TICK_COUNT = 5;
@@ -23,6 +23,7 @@ const MAX_TICK_LABEL_LENGTH = 13;
 
 export function LineGraph({ chart, width, fontScale }: ChartLayout): ReactElement {
   const colors = useColors();
+  const palette = usePalette();
   const { categories, series } = chart;
   const fontSize = LABEL_FONT_SIZE * fontScale;
 
@@ -31,8 +32,12 @@ export function LineGraph({ chart, width, fontScale }: ChartLayout): ReactElemen
   const tickLabels = ticks.map((tick) => formatTick(chart, tick));
   const plotLeft = estimateMaxTextWidth(tickLabels, fontSize) + 1.5 * AXIS_GAP;
 
-  const xScale = scaleLinear([-0.5, categories.length - 0.5], [plotLeft, width]);
-  const canFitCategories = estimateMaxTextWidth(categories, fontSize) < xScale(1) - xScale(0);
+  const { labels, xScale, rowCount } = createCategoryAxis(categories, {
+    left: plotLeft,
+    right: width,
+    fontSize,
+  });
+  const rowHeight = fontSize + AXIS_GAP;
   const createPath = line<number>(
     (_, index) => xScale(index),
     (value) => yScale(value),
@@ -41,7 +46,7 @@ export function LineGraph({ chart, width, fontScale }: ChartLayout): ReactElemen
   return (
     <>
       <Legend chart={chart} />
-      <Svg width={width} height={PLOT_HEIGHT + fontSize + 3 * AXIS_GAP}>
+      <Svg width={width} height={PLOT_HEIGHT + 2 * AXIS_GAP + rowCount * rowHeight}>
         {ticks.map((tick, index) => (
           <G key={index} transform={`translate(0 ${yScale(tick)})`}>
             <Line x1={plotLeft} x2={width} stroke={colors.border} />
@@ -50,14 +55,14 @@ export function LineGraph({ chart, width, fontScale }: ChartLayout): ReactElemen
             </SvgLabel>
           </G>
         ))}
-        {categories.map((category, index) => (
+        {labels.map((label, index) => (
           <SvgLabel
             key={index}
             x={xScale(index)}
-            y={PLOT_HEIGHT + fontSize + 2 * AXIS_GAP}
+            y={PLOT_HEIGHT + AXIS_GAP + ((index % rowCount) + 1) * rowHeight}
             fontSize={fontSize}
           >
-            {canFitCategories ? category : index + 1}
+            {label}
           </SvgLabel>
         ))}
         {series.map(({ values }, seriesIndex) => (
@@ -65,7 +70,7 @@ export function LineGraph({ chart, width, fontScale }: ChartLayout): ReactElemen
             <Path
               d={createPath(values) ?? ''}
               fill="none"
-              stroke={colors[getPaletteColor(seriesIndex)]}
+              stroke={palette[seriesIndex]}
               strokeWidth={2}
             />
             {values.map((value, index) => (
@@ -74,7 +79,7 @@ export function LineGraph({ chart, width, fontScale }: ChartLayout): ReactElemen
           </G>
         ))}
       </Svg>
-      {!canFitCategories && (
+      {labels !== categories && (
         <Text variant="caption" color="textSecondary">
           {categories.map((category, index) => `${index + 1} = ${category}`).join('\n')}
         </Text>

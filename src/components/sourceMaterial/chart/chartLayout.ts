@@ -1,7 +1,6 @@
 import { scaleBand, scaleLinear, type ScaleBand, type ScaleLinear } from 'd3-scale';
 import range from 'lodash/range';
 
-import type { ColorName } from '../../../constants/colors';
 import { listValueLabels, type Chart } from './chartText';
 
 export const LABEL_FONT_SIZE = 11;
@@ -9,26 +8,11 @@ export const LABEL_FONT_SIZE = 11;
 /** The mean width of a character of the interface font, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.64;
 
-const PALETTE: ColorName[] = [
-  'info',
-  'accent',
-  'violet',
-  'warning',
-  'danger',
-  'textSecondary',
-  'brand',
-  'text',
-];
-
 export interface ChartLayout {
   chart: Chart;
   width: number;
   /** The system's text size multiplier. SVG text does not apply it by itself. */
   fontScale: number;
-}
-
-export function getPaletteColor(index: number): ColorName {
-  return PALETTE[index] ?? 'text';
 }
 
 export function estimateMaxTextWidth(texts: string[], fontSize: number): number {

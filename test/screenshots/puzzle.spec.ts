@@ -1,0 +1,34 @@
+import { PUZZLES } from '../../src/content/puzzles';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  dragIntoOrder,
+  listSentenceTexts,
+  openGuestPuzzle,
+  startDrag,
+} from '../support/browser/puzzle';
+
+test.beforeEach(({ page }) => openGuestPuzzle(page));
+
+test('an easy puzzle', async ({ page }) => {
+  await captureScreen(page, 'puzzle-easy');
+
+  const { x, y } = await startDrag(page, (await listSentenceTexts(page))[1]);
+  await page.mouse.move(x, y - 24, { steps: 4 });
+  await captureScreen(page, 'puzzle-dragging');
+  await page.mouse.up();
+
+  await dragIntoOrder(page, PUZZLES.easy[0]);
+  await page.getByRole('button', { name: 'Check' }).click();
+  await expect(page.getByText(/^Solved in/)).toBeVisible();
+  await captureScreen(page, 'puzzle-solved');
+});
+
+test('a hard puzzle', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Hard' }).click();
+  await captureScreen(page, 'puzzle-hard');
+
+  await page.getByRole('button', { name: 'Check' }).click();
+  await expect(page.getByText(/in the right place/)).toBeVisible();
+  await captureScreen(page, 'puzzle-failed');
+});
