@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { isUntouched } from '../domain/editor/drafts';
 import { createEditorState, type EditorState } from '../domain/editor/editorState';
 import { getActiveTimer, stopTimer } from '../domain/editor/timer';
-import type { Essay } from '../domain/essay';
+import { isEditable, type Essay } from '../domain/essay';
 import { countWords } from '../domain/text/countWords';
 import { startAnalysis } from './analysis';
 import { removeEssayRecord, saveDraft, updateEssay, useEssayStore } from './essays';
@@ -30,7 +30,7 @@ export interface EditorSession {
 export function createEditorSession(userId: string, essay: Essay): EditorSession {
   // Edits only adjust `wordCount`, so it must start exact, even in an imported record.
   const initialDraft = { ...essay, wordCount: countWords(essay.body) };
-  const isStored = useEssayStore.getState().summaries.some(({ id }) => id === essay.id);
+  const isStored = isStoredDraft(essay.id);
   const template = isStored ? undefined : initialDraft;
   const store = createStore<SessionState>(() => ({
     ...createEditorState(initialDraft),
@@ -49,7 +49,7 @@ export function createEditorSession(userId: string, essay: Essay): EditorSession
           failureReason: undefined,
           updatedAt: Date.now(),
         });
-      } else if (store.getState().isStored) {
+      } else if (isStoredDraft(draft.id)) {
         await removeEssayRecord(userId, draft.id);
       }
       store.setState({ savedDraft: draft, isStored: shouldKeep, hasSaveFailed: false });
@@ -90,4 +90,9 @@ export function createEditorSession(userId: string, essay: Essay): EditorSession
 
 export function hasUnsavedChanges({ draft, savedDraft }: SessionState): boolean {
   return draft !== savedDraft;
+}
+
+function isStoredDraft(essayId: string): boolean {
+  const { summaries } = useEssayStore.getState();
+  return summaries.some((summary) => summary.id === essayId && isEditable(summary));
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DirectionalText } from '../../components/DirectionalText';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { FONTS } from '../../constants/typography';
@@ -30,7 +31,7 @@ export function CorrectionDetails({ correction }: { correction: CorrectionMark }
             {correction.fix || '(remove)'}
           </Text>
         </Text>
-        <Text>{correction.explanation}</Text>
+        <DirectionalText text={correction.explanation} />
       </PanelDetails>
       <View style={styles.actions}>
         <Button

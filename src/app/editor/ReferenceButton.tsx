@@ -7,8 +7,12 @@ import type { SourceMaterialKind } from '../../domain/sourceMaterial';
 import { useDraftTask, useEditorState } from './EditorContext';
 import { ReferenceSheet } from './ReferenceSheet';
 
-const APPEARANCES: Record<SourceMaterialKind | 'tips', { label: string; icon: IconName }> = {
+const APPEARANCES: Record<
+  SourceMaterialKind | 'table' | 'tips',
+  { label: string; icon: IconName }
+> = {
   chart: { label: 'Chart', icon: 'bar-chart-2' },
+  table: { label: 'Table', icon: 'grid' },
   readingAndLecture: { label: 'Sources', icon: 'book-open' },
   passage: { label: 'Passage', icon: 'book-open' },
   discussion: { label: 'Posts', icon: 'message-square' },
@@ -19,11 +23,12 @@ const APPEARANCES: Record<SourceMaterialKind | 'tips', { label: string; icon: Ic
 /** Opens the question with its source material and tips. */
 export function ReferenceButton({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const task = useDraftTask();
-  const materialKind = useEditorState(({ draft }) => draft.sourceMaterial?.kind);
+  const material = useEditorState(({ draft }) => draft.sourceMaterial);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!task && !materialKind) return null;
+  if (!task && !material) return null;
 
-  const { label, icon } = APPEARANCES[materialKind ?? 'tips'];
+  const isTable = material?.kind === 'chart' && material.chartType === 'table';
+  const { label, icon } = APPEARANCES[isTable ? 'table' : (material?.kind ?? 'tips')];
   const accessibilityLabel = `Show ${label.toLowerCase()}`;
   const openSheet = (): void => setIsSheetOpen(true);
   return (
