@@ -1,4 +1,5 @@
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
+import { exportBackupFile, importBackupFile, openBackupScreen } from '../support/browser/backup';
 import { captureScreen } from '../support/browser/captureScreen';
 import { test } from '../support/browser/fixtures';
 import { signUp } from '../support/browser/signIn';
@@ -34,4 +35,27 @@ test('personal dictionary', async ({ page }) => {
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^My words/ }).click();
   await captureScreen(page, 'settings-words');
+});
+
+test('backup', async ({ page }) => {
+  await signUp(page);
+  await openBackupScreen(page);
+  await captureScreen(page, 'backup');
+
+  await importBackupFile(page, await exportBackupFile(page));
+  await captureScreen(page, 'backup-restored');
+
+  await importBackupFile(page, Buffer.from('Shopping list'));
+  await captureScreen(page, 'backup-rejected');
+});
+
+test('licences', async ({ page }) => {
+  await signUp(page);
+  for (const name of ['Settings', 'About', 'Open-source licences']) {
+    await page.getByRole('button', { name }).click();
+  }
+  await captureScreen(page, 'licences');
+
+  await page.getByRole('button', { name: /^Spelling dictionary/ }).click();
+  await captureScreen(page, 'licence-text');
 });

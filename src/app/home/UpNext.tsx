@@ -5,6 +5,7 @@ import { IconSquare } from '../../components/ui/IconSquare';
 import { ListRow, RowCard } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import type { EssaySummary } from '../../domain/essaySummary';
+import { usePuzzleResults } from '../../state/puzzleResults';
 import { EssayRow } from '../history/EssayRow';
 import { useOpenEssay } from '../history/useOpenEssay';
 import { MistakesRow } from '../mistakes/MistakesRow';
@@ -20,6 +21,8 @@ interface UpNextProps {
 export function UpNext({ summaries, now }: UpNextProps): ReactElement {
   const navigation = useAppNavigation();
   const openEssay = useOpenEssay();
+  const hasPuzzleResults = usePuzzleResults().length > 0;
+  const hasScores = summaries.some((summary) => summary.result);
   const unfinishedEssay = maxBy(
     summaries.filter((summary) => !summary.result),
     (summary) => summary.updatedAt,
@@ -44,6 +47,14 @@ export function UpNext({ summaries, now }: UpNextProps): ReactElement {
           leading={<IconSquare icon="message-circle" tone="warning" />}
           onPress={() => navigation.navigate('Tutor')}
         />
+        {hasPuzzleResults && !hasScores && (
+          <ListRow
+            title="See stats"
+            subtitle="Your puzzle results so far"
+            leading={<IconSquare icon="bar-chart-2" tone="info" />}
+            onPress={() => navigation.navigate('Stats')}
+          />
+        )}
       </RowCard>
     </>
   );
