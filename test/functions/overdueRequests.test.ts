@@ -120,7 +120,7 @@ describe('on the schedule', () => {
     const user = await createUserWithUnsettledRequest(context);
     await getProfileRef(context, corruptUser.id).update({ balanceTenths: 'unknown' });
 
-    await expect(runSchedule()).rejects.toThrow('1 refunds failed');
+    await expect(runSchedule()).rejects.toThrow('an overdue refund failed');
 
     expect(await getBalanceTenths(user, context)).toBe(30);
   });

@@ -9,6 +9,7 @@ import { countWords } from '../../../src/domain/text/countWords';
 import type { ServerContext } from '../context';
 import { runChargedRequest } from '../credits/runChargedRequest';
 import type { AssessmentRequest } from '../model/modelClient';
+import { requireModelClient } from '../model/requireModelClient';
 import { ServerError } from '../serverError';
 import { createFeedback } from './createFeedback';
 
@@ -22,15 +23,13 @@ export async function analyseEssay(
   if (taskId && !task) throw new ServerError('invalid-request', `taskId ${taskId} is unknown`);
 
   const assessmentRequest = task ? applyTask(essay, task) : essay;
-  // The client is loaded before the charge, so a missing setting costs the learner nothing.
-  const dependencies = { ...context, modelClient: await context.loadModelClient() };
-
   const { result, profile } = await runChargedRequest<Feedback>(context, userId, {
     id: requestId,
     kind: 'analysis',
     costTenths: ANALYSIS_COST_TENTHS,
     resultSchema: feedbackSchema,
     produceResult: async () => {
+      const dependencies = { ...context, modelClient: await requireModelClient(context) };
       const { feedback } = await createFeedback(dependencies, requestId, assessmentRequest);
       return feedback;
     },

@@ -27,7 +27,7 @@ export async function refundAllOverdueRequests(context: ServerContext): Promise<
   for (const requestRef of await listOverdueRefs(context, allRequests)) {
     await refundRequest(context, requestRef).catch((error: unknown) => errors.push(error));
   }
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} refunds failed`);
+  if (errors.length > 0) throw new AggregateError(errors, 'an overdue refund failed');
 }
 
 async function listOverdueRefs(

@@ -6,6 +6,7 @@ import {
 import type { ServerContext } from '../context';
 import { callModel } from '../model/callModel';
 import { wordLookupSchema, type WordLookup } from '../model/modelClient';
+import { requireModelClient } from '../model/requireModelClient';
 import { runWithQuota } from '../quotas/runWithQuota';
 import { ServerError } from '../serverError';
 
@@ -31,7 +32,7 @@ async function lookUpWord(
   userId: string,
   word: string,
 ): Promise<WordLookup> {
-  const modelClient = await context.loadModelClient();
+  const modelClient = await requireModelClient(context);
   return runWithQuota(
     context,
     userId,

@@ -7,6 +7,7 @@ import type { SourceMaterialKind } from '../../../src/domain/sourceMaterial';
 import type { ServerContext } from '../context';
 import { callModel } from '../model/callModel';
 import { generatedPromptSchema, type GeneratedPrompt } from '../model/modelClient';
+import { requireModelClient } from '../model/requireModelClient';
 import { runWithQuota } from '../quotas/runWithQuota';
 
 export async function generatePrompt(
@@ -14,7 +15,7 @@ export async function generatePrompt(
   userId: string,
   { mode, topicArea }: CallableRequest<'generatePrompt'>,
 ): Promise<CallableResponse<'generatePrompt'>> {
-  const modelClient = await context.loadModelClient();
+  const modelClient = await requireModelClient(context);
   const sourceKind = sample(EXAM_FORMATS[mode].sourceKinds);
 
   return runWithQuota(
