@@ -1,6 +1,11 @@
 import Constants from 'expo-constants';
 
-type BuildSettingName = 'FIREBASE_API_KEY' | 'FIREBASE_APP_ID' | 'FIREBASE_PROJECT_ID';
+type BuildSettingName =
+  | 'FIREBASE_API_KEY'
+  | 'FIREBASE_APP_ID'
+  | 'FIREBASE_PROJECT_ID'
+  | 'GOOGLE_WEB_CLIENT_ID'
+  | 'GOOGLE_IOS_CLIENT_ID';
 
 /** Reads an environment variable that app.config.ts copied into the build. */
 export function getBuildSetting(name: BuildSettingName): string {
