@@ -2,8 +2,10 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { DAILY_PROMPT_LIMIT } from '../../src/domain/limits';
+import type { AppleTokenRevoker } from './account/appleTokenRevoker';
 import type { Mailer } from './auth/mailer';
 import type { ModelClient } from './model/modelClient';
+import type { ReceiptVerifier, StoreName } from './purchases/receiptVerifier';
 
 export const MODEL_TIMEOUT_MS = 60_000;
 
@@ -23,6 +25,8 @@ export const RATE_LIMITS = {
 export interface Dependencies {
   loadModelClient: () => Promise<ModelClient>;
   loadMailer: () => Promise<Mailer>;
+  loadReceiptVerifier: (store: StoreName) => Promise<ReceiptVerifier>;
+  loadAppleTokenRevoker: () => Promise<AppleTokenRevoker>;
   /** The HMAC key for sign-in codes, email addresses and IP addresses. */
   getSignInKey: () => string;
   getNow: () => number;

@@ -4,9 +4,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { SecretParam } from 'firebase-functions/params';
 import type { CallableOptions, HttpsFunction } from 'firebase-functions/v2/https';
 import { onSchedule, type ScheduleOptions } from 'firebase-functions/v2/scheduler';
+import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
 import type { CallableName } from '../../src/domain/callables';
+import { deleteAccount } from './account/deleteAccount';
 import { analyseEssay } from './analysis/analyseEssay';
 import { requestSignInCode } from './auth/requestSignInCode';
 import { verifySignInCode } from './auth/verifySignInCode';
@@ -17,6 +19,7 @@ import { createCallableFactory, getIpAddress, getUserId } from './defineCallable
 import { defineWord } from './definitions/defineWord';
 import { ensureProfile } from './profile/ensureProfile';
 import { generatePrompt } from './prompts/generatePrompt';
+import { verifyPurchase } from './purchases/verifyPurchase';
 import { reportModelOutput } from './reports/reportModelOutput';
 import { chatTutor } from './tutor/chatTutor';
 
@@ -56,6 +59,8 @@ export function createFunctions(
     generatePrompt: defineUserCallable('generatePrompt', generatePrompt),
     defineWord: defineUserCallable('defineWord', defineWord),
     reportModelOutput: defineUserCallable('reportModelOutput', reportModelOutput),
+    verifyPurchase: defineUserCallable('verifyPurchase', verifyPurchase),
+    deleteAccount: defineUserCallable('deleteAccount', deleteAccount),
     refundOverdueRequests: onSchedule(REFUND_SCHEDULE, () =>
       refundAllOverdueRequests(setup.getContext()),
     ),
@@ -68,6 +73,8 @@ function createContext(dependencies: Dependencies): ServerContext {
     ...dependencies,
     loadModelClient: once(dependencies.loadModelClient),
     loadMailer: once(dependencies.loadMailer),
+    loadReceiptVerifier: memoize(dependencies.loadReceiptVerifier),
+    loadAppleTokenRevoker: once(dependencies.loadAppleTokenRevoker),
     firestore: getFirestore(app),
     auth: getAuth(app),
   };
