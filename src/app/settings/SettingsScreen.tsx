@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { goal, areHintsEnabled, personalWords } = usePreferencesStore();
   const updatePreferences = useUpdatePreferences();
   return (
-    <Screen header={<GradientHeader title="Settings" isOverlapped onBack={navigation.goBack} />}>
+    <Screen header={<GradientHeader title="Settings" onBack={navigation.goBack} />}>
       <RowCard>
         <ListRow
           title="Your account"
