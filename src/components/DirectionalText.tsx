@@ -1,11 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { detectTextDirection, type TextDirection } from '../domain/text/detectTextDirection';
+import {
+  addDirectionMarks,
+  detectTextDirection,
+  RIGHT_TO_LEFT_MARK,
+  type TextDirection,
+} from '../domain/text/detectTextDirection';
 import { Text } from './ui/Text';
-
-/** Android ignores `writingDirection` and follows the first strong character of each paragraph. */
-const RIGHT_TO_LEFT_MARK = '\u200F';
 
 interface DirectionalTextProps extends ComponentProps<typeof Text> {
   /** The content, unless `children` give a styled form of it. */
@@ -29,10 +31,11 @@ export function DirectionalText({
       </Text>
     );
   }
+  // Android ignores `writingDirection` and follows the first strong character of each line.
   return (
     <Text {...props} style={[style, styles.rightToLeft]}>
       {RIGHT_TO_LEFT_MARK}
-      {children ?? text.replaceAll('\n', `\n${RIGHT_TO_LEFT_MARK}`)}
+      {children ?? addDirectionMarks(text)}
     </Text>
   );
 }

@@ -29,6 +29,10 @@ export function CorrectionPanel({
 }: CorrectionPanelProps): ReactElement {
   const colors = useColors();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const edgeStyle = {
+    borderColor: colors.border,
+    boxShadow: `0 -6px 20px ${colors.gradientShade}`,
+  };
   const { visibleCorrections, selectCorrection } = selection;
   const index = visibleCorrections.indexOf(correction);
   const nextCorrection = visibleCorrections[index + 1];
@@ -39,7 +43,7 @@ export function CorrectionPanel({
   }, [announcement]);
 
   return (
-    <Footer style={[styles.panel, { maxHeight, borderColor: colors.border }]}>
+    <Footer style={[styles.panel, { maxHeight }, edgeStyle]}>
       <ScrollView key={correction.id} alwaysBounceVertical={false}>
         <CorrectionDetails
           correction={correction}

@@ -3,7 +3,11 @@ import { Text as NativeText, StyleSheet, View } from 'react-native';
 
 import { DirectionalText } from '../../components/DirectionalText';
 import { FONTS } from '../../constants/typography';
-import { detectTextDirection, type TextDirection } from '../../domain/text/detectTextDirection';
+import {
+  addDirectionMarks,
+  detectTextDirection,
+  type TextDirection,
+} from '../../domain/text/detectTextDirection';
 import { parseReply, type ReplyBlock, type ReplySpan } from '../../domain/tutor/parseReply';
 
 export const ReplyText = memo(function ReplyText({ reply }: { reply: string }): ReactElement {
@@ -40,14 +44,16 @@ function Blocks({ blocks, listDirection }: BlocksProps): ReactElement {
 }
 
 function Paragraph({ spans }: { spans: ReplySpan[] }): ReactElement {
+  const paragraphText = spans.map(({ text }) => text).join('');
+  const direction = detectTextDirection(paragraphText);
   return (
-    <DirectionalText selectable text={spans.map(({ text }) => text).join('')}>
+    <DirectionalText selectable text={paragraphText} direction={direction}>
       {spans.map(({ text, isBold, isItalic, isStruck }, index) => (
         <NativeText
           key={index}
           style={[isItalic && styles.italic, isBold && styles.bold, isStruck && styles.struck]}
         >
-          {text}
+          {direction === 'rtl' ? addDirectionMarks(text) : text}
         </NativeText>
       ))}
     </DirectionalText>

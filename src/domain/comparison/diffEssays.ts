@@ -29,7 +29,18 @@ export function diffEssays(earlierText: string, laterText: string): DiffSpan[] {
         later.slice(start.laterIndex, end?.laterIndex),
       );
     })
-    .filter(({ text }) => text !== '');
+    .filter(({ text }) => text !== '')
+    .map((span, index, spans) => separateFromNext(span, spans[index + 1]));
+}
+
+/** Removed and later words come from different texts, so two words can meet with no space between. */
+function separateFromNext(span: DiffSpan, nextSpan: DiffSpan | undefined): DiffSpan {
+  const crossesTexts = span.kind === 'removed' || nextSpan?.kind === 'removed';
+  const needsSpace =
+    crossesTexts &&
+    span.text === span.text.trimEnd() &&
+    /^[\p{L}\p{N}]/u.test(nextSpan?.text ?? '');
+  return needsSpace ? { ...span, text: `${span.text} ` } : span;
 }
 
 function diffSection(earlier: DiffToken[], later: DiffToken[]): DiffSpan[] {

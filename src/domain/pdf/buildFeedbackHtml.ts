@@ -6,11 +6,11 @@ import { describeTimeTaken } from '../describeFeedback';
 import { getDisplayTitle, type AnalysedEssay } from '../essay';
 import { EXAM_FORMATS } from '../examModes';
 import { formatCount } from '../formatCount';
-import { formatSourceMaterial, type SourceMaterial } from '../sourceMaterial';
 import { buildPdfStyles, type PdfPalette } from './pdfStyles';
 import { renderDirectionalText, renderSection } from './renderBlocks';
 import { renderEssayWithCorrections } from './renderCorrections';
 import { renderScores } from './renderScores';
+import { renderSourceMaterial } from './renderSourceMaterial';
 
 /** A self-contained document: it loads nothing, so it prints offline. */
 export function buildFeedbackHtml(essay: AnalysedEssay, palette: PdfPalette): string {
@@ -31,7 +31,7 @@ export function buildFeedbackHtml(essay: AnalysedEssay, palette: PdfPalette): st
         ${renderComments('Weaknesses', 'ul', weaknesses)}
         ${renderComments('Suggestions', 'ol', suggestions)}
         ${renderEssayWithCorrections(essay)}
-        ${renderSourceMaterial(essay.sourceMaterial)}
+        ${essay.sourceMaterial ? renderSourceMaterial(essay.sourceMaterial) : ''}
       </body>
     </html>`;
 }
@@ -65,12 +65,4 @@ function renderComments(heading: string, listTagName: 'ul' | 'ol', comments: str
   if (comments.length === 0) return '';
   const items = comments.map((comment) => renderDirectionalText('li', 'comment', comment));
   return renderSection(heading, [`<${listTagName}>${items.join('')}</${listTagName}>`]);
-}
-
-function renderSourceMaterial(material: SourceMaterial | undefined): string {
-  const paragraphs = material ? formatSourceMaterial(material).split('\n\n') : [];
-  return renderSection(
-    'Source material',
-    paragraphs.map((paragraph) => `<p class="source">${escapeHtml(paragraph)}</p>`),
-  );
 }

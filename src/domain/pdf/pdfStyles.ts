@@ -24,6 +24,7 @@ export function buildPdfStyles(palette: PdfPalette): string {
   });
   return `
     @page { size: A4; margin: ${PDF_PAGE.margin}pt; }
+    @page { @bottom-right { content: counter(page) ' of ' counter(pages); color: ${palette.textSecondary}; font: 8pt Roboto, Arial, sans-serif; } }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
     body { color: ${palette.text}; font: 10pt/1.45 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; overflow-wrap: anywhere; }
@@ -39,6 +40,9 @@ export function buildPdfStyles(palette: PdfPalette): string {
     .masthead b { color: ${palette.primary}; font-size: 13pt; }
     .question { margin-top: 12pt; padding: 9pt 12pt; border-radius: 8pt; background: ${palette.surfaceMuted}; }
     .source { margin-top: 4pt; white-space: pre-wrap; }
+    table { width: 100%; margin-top: 4pt; border-collapse: collapse; text-align: right; }
+    th, td { padding: 3pt 0; border-bottom: 0.75pt solid ${palette.border}; }
+    td:first-child { text-align: left; }
 
     .result { display: flex; align-items: center; gap: 16pt; }
     .result svg { flex: none; width: 72pt; height: 72pt; }

@@ -1,10 +1,12 @@
 import escapeHtml from 'lodash/escape';
 
-import { detectTextDirection } from '../text/detectTextDirection';
+import { addDirectionMarks, detectTextDirection } from '../text/detectTextDirection';
 
 /** For text that can be in the learner's own language. */
 export function renderDirectionalText(tagName: string, className: string, text: string): string {
-  return `<${tagName} class="${className}" dir="${detectTextDirection(text)}">${escapeHtml(text)}</${tagName}>`;
+  const direction = detectTextDirection(text);
+  const content = escapeHtml(direction === 'rtl' ? addDirectionMarks(text) : text);
+  return `<${tagName} class="${className}" dir="${direction}">${content}</${tagName}>`;
 }
 
 /**
