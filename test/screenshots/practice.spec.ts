@@ -1,23 +1,40 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { buildAnalysedEssay, buildEssay } from '../fixtures/records';
-import { buildTaskAttempts } from '../fixtures/taskAttempts';
 import { captureScreen } from '../support/browser/captureScreen';
+import { openFromHistory } from '../support/browser/editor';
+import { seedAndOpenFeedback } from '../support/browser/feedback';
 import { expect, test } from '../support/browser/fixtures';
+import { getTaskCard, openPractice } from '../support/browser/practice';
 import { signUp } from '../support/browser/signIn';
-import { seedEssays, seedRecords } from '../support/browser/storage';
+import { seedEssays } from '../support/browser/storage';
+
+const CROWDED_CHART = {
+  kind: 'chart',
+  title: 'Passengers by region and type of ticket, with the most categories and series allowed',
+  unit: 'passengers',
+  categories: [
+    'The north, including the islands',
+    'North-east',
+    'East',
+    'South-east',
+    'South',
+    'South-west',
+    'West',
+    'Centre',
+  ],
+  series: ['Season tickets bought by employers', 'Singles', 'Returns', 'Concessions'].map(
+    (name, seriesIndex) => ({
+      name,
+      values: [9, 4, 0, 6, 2, 8, 5, 1].map(
+        (value, index) => value * 1_234_567 + seriesIndex * index * 456_789,
+      ),
+    }),
+  ),
+};
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function openPractice(page: Page, scores: number[]) {
-  const entries = buildTaskAttempts(scores).map((attempt) => [
-    `taskAttempt:${attempt.id}`,
-    attempt,
-  ]);
-  await seedRecords(page, Object.fromEntries(entries));
-  await page.getByRole('tab', { name: 'Practice' }).click();
 }
 
 function scrollToTopOf(locator: Locator) {
@@ -54,11 +71,11 @@ test('a task', async ({ page }) => {
   await captureScreen(page, 'task-answers');
 
   await pressButton(page, 'Back');
-  await pressButton(page, /^Task 3:/);
+  await getTaskCard(page, 3).click();
   await captureScreen(page, 'task-locked');
 
   await openPractice(page, Array(10).fill(60));
-  await pressButton(page, /^Task 11:/);
+  await getTaskCard(page, 11).click();
   await captureScreen(page, 'task-new');
 });
 
@@ -73,15 +90,31 @@ for (const { name, order } of [
 ]) {
   test(`source material: ${name}`, async ({ page }) => {
     await openPractice(page, Array(order - 1).fill(85));
-    await pressButton(page, new RegExp(`^Task ${order}:`));
+    await getTaskCard(page, order).click();
     await scrollToTopOf(page.getByRole('heading').nth(2));
     await captureScreen(page, `material-${name}`);
   });
 }
 
+for (const chartType of ['bar', 'line', 'pie', 'table']) {
+  test(`crowded source material: ${chartType}`, async ({ page }) => {
+    await seedEssays(page, [
+      buildEssay({
+        title: 'Passengers',
+        mode: 'ielts_t1',
+        promptText: '',
+        sourceMaterial: { ...CROWDED_CHART, chartType },
+      }),
+    ]);
+    await openFromHistory(page, 'Passengers');
+    await pressButton(page, /^Show (chart|table)/);
+    await captureScreen(page, `material-crowded-${chartType}`);
+  });
+}
+
 test('source material: lecture', async ({ page }) => {
   await openPractice(page, Array(11).fill(60));
-  await pressButton(page, /^Task 12:/);
+  await getTaskCard(page, 12).click();
   await scrollToTopOf(page.getByText(/^Third, they give wildlife/));
   await captureScreen(page, 'material-lecture');
 
@@ -95,12 +128,7 @@ for (const { name, order, overall, expectedText } of [
   { name: 'level-complete', order: 16, overall: 68, expectedText: 'Intermediate level complete!' },
 ]) {
   test(`a task's result: ${name}`, async ({ page }) => {
-    await seedEssays(page, [buildAnalysedEssay({ taskId: `task-${order}` }, { overall })]);
-    await page.getByRole('tab', { name: 'History' }).click();
-    await page
-      .getByRole('button', { name: /Free public transport/ })
-      .first()
-      .click();
+    await seedAndOpenFeedback(page, [buildAnalysedEssay({ taskId: `task-${order}` }, { overall })]);
     await expect(page.getByText(expectedText)).toBeVisible();
     await captureScreen(page, `task-result-${name}`);
   });

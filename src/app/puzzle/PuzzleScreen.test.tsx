@@ -1,11 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { launchApp, pressButton, renderApp } from '../../../test/support/app/renderApp';
 import { storedPuzzleResults } from '../../storage/practiceRecords';
 
 // Every puzzle starts with its first sentence last.
 jest.mock('lodash/shuffle', () => (items) => [...items.slice(1), items[0]]);
+
+// Auto-scroll needs the native tag of the ScrollView, and the preset's mock has none.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 const MOVE_FIRST_SENTENCE_UP = 'Move up: Last year I decided to learn how to cook.';
 

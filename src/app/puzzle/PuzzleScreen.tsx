@@ -18,6 +18,7 @@ import { usePuzzleResults } from '../../state/puzzleResults';
 import type { ScreenProps } from '../navigation/routes';
 import { PuzzleReview } from './PuzzleReview';
 import { SentenceList } from './SentenceList';
+import { SolveRateCard } from './SolveRateCard';
 import { usePuzzlePlay, type Play } from './usePuzzlePlay';
 
 const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({
@@ -78,6 +79,7 @@ export function PuzzleScreen({ navigation }: ScreenProps<'Puzzle'>): ReactElemen
       ) : (
         <Entrance>
           <PuzzleReview play={play} />
+          <SolveRateCard />
         </Entrance>
       )}
     </Screen>
