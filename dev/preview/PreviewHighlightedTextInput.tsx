@@ -13,7 +13,7 @@ export function PreviewHighlightedTextInput({
   style,
   ...props
 }: HighlightedTextInputProps): ReactElement {
-  const transparentText = { color: 'transparent', caretColor: props.selectionColor };
+  const transparentText = { color: 'transparent', caretColor: props.cursorColor };
   return (
     <View style={styles.container}>
       <View aria-hidden>

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,6 +7,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '../../components/ui/Text';
+import { useColors } from '../../components/ui/ThemeProvider';
 import { GAP, GUTTER } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
 import { BodyInput } from './BodyInput';
@@ -20,8 +21,10 @@ const MARK_SCROLL_MARGIN = 4 * LINE_HEIGHT;
 
 /** The scrolling page. It keeps the caret one line above a footer of `footerHeight`. */
 export function DraftFields({ footerHeight }: { footerHeight: number }): ReactElement {
+  const colors = useColors();
   const version = useEditorState(({ draft }) => draft.version);
   const isMotionReduced = useReducedMotion();
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const headingHeightRef = useRef(0);
 
@@ -39,7 +42,8 @@ export function DraftFields({ footerHeight }: { footerHeight: number }): ReactEl
       disableScrollOnKeyboardHide
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      style={styles.page}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      style={[styles.page, { borderTopColor: isScrolled ? colors.border : colors.transparent }]}
       contentContainerStyle={styles.content}
     >
       <View
@@ -65,8 +69,8 @@ export function DraftFields({ footerHeight }: { footerHeight: number }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
+  page: { flex: 1, marginTop: 4, borderTopWidth: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: LINE_HEIGHT },
-  heading: { paddingTop: 4, paddingBottom: GAP },
+  heading: { paddingBottom: GAP },
   body: { flexGrow: 1, minHeight: 4 * LINE_HEIGHT },
 });

@@ -29,5 +29,5 @@ export function EditorFooter(): ReactElement {
 
 const styles = StyleSheet.create({
   footer: { gap: 8, paddingTop: 8 },
-  divider: { height: 1, marginTop: 4 },
+  divider: { height: 1 },
 });

@@ -26,7 +26,7 @@ export function EditorToolbar(): ReactElement {
   const { submitDraft } = useEditorSession();
   const essayId = useEditorState(({ draft }) => draft.id);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCompact = useIsNarrowScreen() || isKeyboardVisible;
+  const isNarrowScreen = useIsNarrowScreen();
   const blocker = useAnalysisBlocker();
   const { runWithConsent, consentSheet } = useConsentGate();
   // Only a storage write can fail here, and the storage banner reports it.
@@ -50,10 +50,10 @@ export function EditorToolbar(): ReactElement {
   return (
     <View style={styles.toolbar}>
       {!isKeyboardVisible && <AnalysisNotice />}
-      <View style={styles.statusRow}>
+      <View style={[styles.statusRow, !isKeyboardVisible && styles.wrapping]}>
         <WordCount isCompact={isKeyboardVisible} />
-        <ReferenceButton isCompact={isCompact} />
-        <MarksButton isCompact={isCompact} />
+        <ReferenceButton isCompact={isKeyboardVisible || isNarrowScreen} />
+        <MarksButton isCompact={isKeyboardVisible} />
         {isKeyboardVisible && (
           <>
             {analyseButton}
@@ -81,6 +81,7 @@ export function EditorToolbar(): ReactElement {
 const styles = StyleSheet.create({
   toolbar: { gap: 4 },
   statusRow: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
   actionRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   mainAction: { flex: 1, paddingHorizontal: 8 },
   hideKeyboard: { marginLeft: -6, marginRight: -14 },

@@ -54,26 +54,29 @@ export function HintDetails({ hint, markedText }: HintDetailsProps): ReactElemen
     hideHint();
   }
 
+  const replacementButtons = replacements.map((replacement) => (
+    <Button
+      key={replacement}
+      label={replacement}
+      accessibilityLabel={`Replace with ${replacement}`}
+      variant="secondary"
+      isCompact
+      onPress={() => applyReplacement(replacement)}
+    />
+  ));
+
+  // Every hint has two rows, so Previous and Next stay under the thumb.
   return (
     <>
-      {spellings.length === 0 && (
+      {spellings.length > 0 ? (
+        <ChipRow>{replacementButtons}</ChipRow>
+      ) : (
         <PanelDetails>
           <Text>{hint.message}</Text>
         </PanelDetails>
       )}
-      <ChipRow>
-        {replacements.map((replacement) => (
-          <Button
-            key={replacement}
-            label={replacement}
-            accessibilityLabel={`Replace with ${replacement}`}
-            variant="secondary"
-            isCompact
-            onPress={() => applyReplacement(replacement)}
-          />
-        ))}
-      </ChipRow>
       <View style={styles.actions}>
+        {!isSpelling && replacementButtons}
         <ChipButton label="Ignore" icon="eye-off" onPress={hideHint} />
         {isSpelling && <ChipButton label="Add to my words" icon="plus" onPress={addPersonalWord} />}
       </View>
@@ -82,5 +85,5 @@ export function HintDetails({ hint, markedText }: HintDetailsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8, marginBottom: -8 },
+  actions: { flexDirection: 'row', gap: 8 },
 });

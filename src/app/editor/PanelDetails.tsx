@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+
 const MAX_HEIGHT_FRACTION = 0.2;
 
 /** Scrolls a long explanation, so that the panel leaves room for the essay. */
@@ -21,5 +23,5 @@ export function PanelDetails({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 2, paddingBottom: 8 },
+  content: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', gap: 2, paddingBottom: 8 },
 });

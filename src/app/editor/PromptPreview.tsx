@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { SourceMaterialView } from '../../components/sourceMaterial/SourceMaterialView';
 import { Text } from '../../components/ui/Text';
@@ -8,18 +9,27 @@ import { CARD_PADDING, GAP, RADII } from '../../constants/layout';
 import type { GeneratedPrompt } from '../../domain/editor/editorState';
 import { useEditorState } from './EditorContext';
 
+const MAX_HEIGHT_FRACTION = 0.48;
+
+/** Long material scrolls inside the card, so the sheet's buttons stay in view. */
 export function PromptPreview({ prompt }: { prompt: GeneratedPrompt }): ReactElement {
   const colors = useColors();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const hasQuestion = useEditorState(({ draft }) => draft.promptText.trim() !== '');
   return (
     <>
-      <View aria-live="polite" style={[styles.card, { borderColor: colors.border }]}>
+      <ScrollView
+        key={prompt.promptText}
+        persistentScrollbar
+        style={[styles.card, { maxHeight, borderColor: colors.border }]}
+        contentContainerStyle={styles.content}
+      >
         <Text variant="heading" role="heading">
           {prompt.title}
         </Text>
         <Text variant="essay">{prompt.promptText}</Text>
         {prompt.sourceMaterial && <SourceMaterialView material={prompt.sourceMaterial} />}
-      </View>
+      </ScrollView>
       {hasQuestion && (
         <Text variant="caption" color="warning">
           This prompt will replace your current question.
@@ -30,5 +40,6 @@ export function PromptPreview({ prompt }: { prompt: GeneratedPrompt }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { gap: GAP, padding: CARD_PADDING, borderWidth: 1, borderRadius: RADII.card },
+  card: { borderWidth: 1, borderRadius: RADII.card },
+  content: { gap: GAP, padding: CARD_PADDING },
 });

@@ -43,7 +43,7 @@ export function QuestionCard(): ReactElement {
         <TextInput
           {...inputProps}
           aria-label="Question"
-          placeholder="Type or paste the question you are answering."
+          placeholder="Type or paste the question."
           autoFocus={promptText === ''}
           value={promptText}
           onFocus={() => setIsExpandedByUser(true)}

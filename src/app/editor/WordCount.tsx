@@ -33,5 +33,5 @@ export function WordCount({ isCompact }: { isCompact: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 1, gap: 4, marginRight: 4 },
+  count: { flexGrow: 1, flexShrink: 1, gap: 4 },
 });

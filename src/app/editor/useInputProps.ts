@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { useColors, useIsDark } from '../../components/ui/ThemeProvider';
 import { MAX_FONT_SCALE } from '../../constants/typography';
@@ -17,6 +17,9 @@ export function useInputProps(): TextInputProps {
     keyboardAppearance: useIsDark() ? 'dark' : 'light',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: colors.textSecondary,
-    selectionColor: colors.accent,
+    cursorColor: colors.accent,
+    selectionHandleColor: colors.accent,
+    // Android paints this colour opaque behind selected text, so it gets an alpha channel.
+    selectionColor: Platform.OS === 'android' ? `${colors.accent}55` : colors.accent,
   };
 }

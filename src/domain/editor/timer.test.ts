@@ -10,6 +10,10 @@ it('stops at the deadline when the essay was finished in time and submitted late
   expect(stopTimer(ONE_MINUTE_TIMER, 30_000, 900_000).stoppedAt).toBe(60_000);
 });
 
+it('does not count a save just after the deadline', () => {
+  expect(stopTimer(ONE_MINUTE_TIMER, 65_000, 70_000).stoppedAt).toBe(60_000);
+});
+
 it('counts writing after the deadline', () => {
   expect(stopTimer(ONE_MINUTE_TIMER, 80_000, 900_000).stoppedAt).toBe(80_000);
 });

@@ -2,6 +2,9 @@ import type { Essay } from '../essay';
 
 export type Timer = NonNullable<Essay['timer']>;
 
+/** Allows for finishing a word at the deadline, and for the autosave that follows. */
+const GRACE_PERIOD_MS = 15_000;
+
 export function createTimer(minutes: number, now: number): Timer {
   return { startedAt: now, durationSeconds: minutes * 60 };
 }
@@ -17,7 +20,9 @@ export function getDeadline({ startedAt, durationSeconds }: Timer): number {
 
 /** Time after the deadline counts only up to `lastEditedAt`, so a draft can wait to be analysed. */
 export function stopTimer(timer: Timer, lastEditedAt: number, now: number): Timer {
-  return { ...timer, stoppedAt: Math.min(now, Math.max(getDeadline(timer), lastEditedAt)) };
+  const deadline = getDeadline(timer);
+  const isOvertime = lastEditedAt > deadline + GRACE_PERIOD_MS;
+  return { ...timer, stoppedAt: isOvertime ? lastEditedAt : Math.min(now, deadline) };
 }
 
 /** `39:05`. */

@@ -46,3 +46,10 @@ export function getCaretIndex(page: Page) {
 export function getMark(page: Page, text: string) {
   return getEssayInput(page).locator('..').getByText(text, { exact: true });
 }
+
+export function setCaretIndex(page: Page, caretIndex: number) {
+  return getEssayInput(page).evaluate((input: HTMLTextAreaElement, index) => {
+    input.focus();
+    input.setSelectionRange(index, index);
+  }, caretIndex);
+}
