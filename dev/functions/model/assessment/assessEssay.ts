@@ -66,9 +66,9 @@ function buildAssessment(essay: ParsedEssay, reviews: Record<Skill, ScoredReview
   const costliestFirst = orderBy(Object.values(reviews), 'lostPoints', 'desc');
   const weaknesses = interleaveTexts(costliestFirst, 'weakness').slice(0, MAX_LIST_ITEMS);
   return {
-    criteria: mapValues(reviews, ({ score, evidence }) => ({
-      score,
-      comment: `${VERDICTS.find(({ minScore }) => score >= minScore)?.text} ${evidence}`,
+    criteria: mapValues(reviews, (review) => ({
+      score: review.score,
+      comment: writeComment(review),
     })),
     strengths: interleaveTexts(bestFirst, 'strength').slice(0, MAX_LIST_ITEMS),
     weaknesses: weaknesses.length > 0 ? weaknesses : [NO_WEAKNESS_FOUND],
@@ -78,6 +78,12 @@ function buildAssessment(essay: ParsedEssay, reviews: Record<Skill, ScoredReview
     ].slice(0, MAX_LIST_ITEMS),
     corrections: essay.corrections,
   };
+}
+
+function writeComment({ score, evidence, observations }: ScoredReview): string {
+  const verdict = VERDICTS.find(({ minScore }) => score >= minScore);
+  const penalisedObservation = observations.find(({ penalty, weakness }) => penalty && weakness);
+  return compact([verdict?.text, evidence, penalisedObservation?.weakness]).join(' ');
 }
 
 function buildFlawedAssessment(

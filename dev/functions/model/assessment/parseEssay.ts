@@ -1,12 +1,10 @@
 import type { AssessmentRequest } from '../../../../functions/src/model/modelClient';
 import { loadDictionary } from '../../../../src/content/dictionary';
-import { lintText } from '../../../../src/domain/lint/lintText';
 import { isKnownWord } from '../../../../src/domain/spelling/dictionary';
 import { getLemma } from '../../../../src/domain/text/getLemma';
 import { splitSentences, type Sentence } from '../../../../src/domain/text/splitSentences';
 import type { WordToken } from '../../../../src/domain/text/tokenizeWords';
-import { findMistakes } from '../corrections/findMistakes';
-import { proposeCorrections, type EssayCorrection } from '../corrections/proposeCorrections';
+import { findCorrections, type EssayCorrection } from '../corrections/findCorrections';
 import { getFrequencyRank } from '../lexicon/getFrequencyRank';
 
 export interface EssaySentence extends Sentence {
@@ -35,14 +33,13 @@ export async function parseEssay(request: AssessmentRequest): Promise<ParsedEssa
     text: body.slice(sentence.startIndex, sentence.endIndex),
   }));
   const words = sentences.flatMap((sentence) => sentence.words);
-  const findings = await findMistakes(body, lintText(body, loadDictionary(), { promptText }));
   return {
     ...request,
     words,
     sentences,
     paragraphCount: countParagraphs(body, sentences),
     advancedWords: words.filter(isAdvancedWord).map((word) => word.normalized),
-    corrections: proposeCorrections(body, findings),
+    corrections: await findCorrections(body, promptText),
   };
 }
 

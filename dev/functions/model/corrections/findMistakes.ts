@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 
 import { loadDictionary } from '../../../../src/content/dictionary';
-import type { Diagnostic } from '../../../../src/domain/lint/diagnostic';
+import { lintText } from '../../../../src/domain/lint/lintText';
 import { splitSentences, type Sentence } from '../../../../src/domain/text/splitSentences';
 import { matchCase } from '../../../../src/domain/text/wordCase';
 import { convertDiagnostic } from './convertDiagnostic';
@@ -14,20 +14,19 @@ import { NOUN_RULES } from './rules/nounRules';
 import { PHRASE_RULES } from './rules/phraseRules';
 import { VERB_RULES } from './rules/verbRules';
 
+const MAX_FINDING_LENGTH = 100;
 const PATTERN_RULES = [...VERB_RULES, ...AGREEMENT_RULES, ...NOUN_RULES, ...PHRASE_RULES];
 
-/**
- * Returns findings in text order. `diagnostics` is the result of `lintText(body)`. Where findings
- * overlap, a pattern rule wins over harper.js, and harper.js over the dictionary.
- */
-export async function findMistakes(body: string, diagnostics: Diagnostic[]): Promise<Finding[]> {
+/** Where findings overlap, a pattern rule wins over harper.js, and harper.js over the dictionary. */
+export async function findMistakes(body: string, promptText?: string): Promise<Finding[]> {
   // Each replacement is one character long, so indexes into `plainText` are indexes into `body`.
   const plainText = body.replace(/[‘’ʼ´`]/g, "'").replace(/[^\S\n]/g, ' ');
+  const diagnostics = lintText(body, loadDictionary(), { promptText });
   const candidates = [
     ...splitSentences(plainText).flatMap((sentence) => applyPatternRules(plainText, sentence)),
     ...(await applyHarperRules(plainText)),
     ...diagnostics.flatMap((diagnostic) => convertDiagnostic(body, diagnostic, loadDictionary())),
-  ];
+  ].filter(({ startIndex, endIndex }) => endIndex - startIndex <= MAX_FINDING_LENGTH);
 
   const findings: Finding[] = [];
   for (const candidate of candidates) {

@@ -25,3 +25,9 @@ it('defines an inflected form by its lemma', () => {
 it('has no entry for a word that does not exist', () => {
   expect(defineWord('blorptastic')).toEqual({ entry: null });
 });
+
+it('adds a second sense that is nearly as common', () => {
+  expect(defineWord('benefit').entry.definition).toBe(
+    'financial assistance in time of need. Also: something that aids or promotes well-being',
+  );
+});

@@ -1,5 +1,15 @@
+import {
+  buildWhyQuestion,
+  listStarterQuestions,
+} from '../../../../src/domain/tutor/suggestedQuestions';
 import { TRANSPORT_ESSAY } from '../../../../test/fixtures/essays';
 import { answerTutorMessage } from './answerTutorMessage';
+
+jest.mock('../corrections/harperLinter', () =>
+  require('../../../../test/support/requireOutsideJest').requireOutsideJest(
+    'dev/functions/model/corrections/harperLinter.ts',
+  ),
+);
 
 const AGREEMENT_CORRECTION = {
   type: 'grammar',
@@ -63,56 +73,78 @@ const ESSAY = {
   },
 };
 
-function askTutor(message, essay) {
-  return answerTutorMessage({ message, essay }).reply;
+async function askTutor(message, essay) {
+  return (await answerTutorMessage({ message, essay })).reply;
 }
 
 describe('with an essay', () => {
-  it('explains the weakest criterion that counts towards the score', () => {
-    expect(askTutor('Explain my weakest score', ESSAY)).toContain(
+  it('explains the weakest criterion that counts towards the score', async () => {
+    expect(await askTutor('Explain my weakest score', ESSAY)).toContain(
       '**64** out of 100 for **Lexical resource**. Two spelling mistakes.',
     );
   });
 
   it.each(['Why should "are" be "is"?', 'Why should “are” be “is”?', 'why should are be is'])(
     'explains the correction named in: %s',
-    (message) => {
-      expect(askTutor(message, ESSAY)).toContain('The subject is “price”.');
+    async (message) => {
+      expect(await askTutor(message, ESSAY)).toContain('The subject is “price”.');
     },
   );
 
-  it('does not take an ordinary word of the question for a correction', () => {
-    expect(askTutor('What are my strengths, and is there more?', ESSAY)).toContain(
+  it('tells two equal corrections apart by the sentence in "Ask why"', async () => {
+    const correction = { ...AGREEMENT_CORRECTION, sentence: 'The bus are late.' };
+    const feedback = { ...ESSAY.feedback, corrections: [AGREEMENT_CORRECTION, correction] };
+
+    expect(await askTutor(buildWhyQuestion(correction), { ...ESSAY, feedback })).toContain(
+      '“The bus are late”',
+    );
+  });
+
+  it.each(listStarterQuestions(ESSAY.feedback))(
+    'has an answer to the starter "$label"',
+    async ({ message }) => {
+      expect(await askTutor(message, ESSAY)).not.toMatch(/^Sorry/);
+    },
+  );
+
+  it('does not take an ordinary word of the question for a correction', async () => {
+    expect(await askTutor('What are my strengths, and is there more?', ESSAY)).toContain(
       '- A clear position.',
     );
   });
 
-  it('escapes Markdown in a quoted sentence', () => {
-    expect(askTutor('Why should "are" be "is"?', ESSAY)).toContain('\\*cheap\\*');
+  it('escapes Markdown in a quoted sentence', async () => {
+    expect(await askTutor('Why should "are" be "is"?', ESSAY)).toContain('\\*cheap\\*');
   });
 
-  it('names the linking words that the essay already has', () => {
-    expect(askTutor('Better linking words', ESSAY)).toContain(
+  it('names the linking words that the essay already has', async () => {
+    expect(await askTutor('Better linking words', ESSAY)).toContain(
       '“firstly”, “for example” and “because”',
     );
   });
 
-  it('gives the distance to the next band', () => {
-    expect(askTutor('Why did I get this band?', ESSAY)).toContain(
+  it('quotes the ending when asked about the conclusion', async () => {
+    expect(await askTutor('How can I make my conclusion stronger?', ESSAY)).toContain(
+      '“Although the policy is expensive at first',
+    );
+  });
+
+  it('gives the distance to the next band', async () => {
+    expect(await askTutor('Why did I get this band?', ESSAY)).toContain(
       'You need 3 more points for band 7.0.',
     );
   });
 
-  it('lists the suggestions in order', () => {
-    expect(askTutor('What should I fix first?', ESSAY)).toContain(
+  it('lists the suggestions in order', async () => {
+    expect(await askTutor('What should I fix first?', ESSAY)).toContain(
       '1. Check your spelling.\n2. Add an example.',
     );
   });
 
-  it('declines to write a college application', () => {
-    expect(askTutor('Can you rewrite my introduction?', { ...ESSAY, mode: 'college' })).toMatch(
-      /^I won’t write any part of your application/,
-    );
+  it('declines to write a college application', async () => {
+    expect(
+      await askTutor('Can you rewrite my introduction?', { ...ESSAY, mode: 'college' }),
+    ).toMatch(/^I won’t write any part of your application/);
   });
 });
 
@@ -122,12 +154,21 @@ describe('without an essay', () => {
     ['How do I structure an essay?', 'Four paragraphs'],
     ['Which linking words can I use?', 'Choose a linking word'],
     ['When do I use “a” or “the”?', 'An article shows'],
+    ['What is the difference between affect and effect?', '**effect** (noun)'],
+    ['Is this correct: "He go to school."', '“go” → **“goes”**'],
+    ['How can I get band 7?', 'Examiners look for four things'],
     ['What does "pollution" mean?', '**pollution** (noun)'],
-  ])('answers: %s', (message, opening) => {
-    expect(askTutor(message)).toContain(opening);
+  ])('answers: %s', async (message, expectedText) => {
+    expect(await askTutor(message)).toContain(expectedText);
   });
 
-  it('says when it has no answer', () => {
-    expect(askTutor('Who won the World Cup?')).toMatch(/^Sorry, I don’t have an answer to that/);
+  it.each(listStarterQuestions())('has an answer to the starter "$label"', async ({ message }) => {
+    expect(await askTutor(message)).not.toMatch(/^Sorry/);
+  });
+
+  it('says when it has no answer', async () => {
+    expect(await askTutor('Who won the World Cup?')).toMatch(
+      /^Sorry, I don’t have an answer to that/,
+    );
   });
 });

@@ -1,16 +1,12 @@
 import compact from 'lodash/compact';
+import maxBy from 'lodash/maxBy';
 
 import type { TutorAnswer, TutorRequest } from '../../../../functions/src/model/modelClient';
 import { normalizeWord } from '../../../../src/domain/text/normalizeWord';
-import { splitSentences } from '../../../../src/domain/text/splitSentences';
-import { findPhrases, LINKING_PHRASES } from '../assessment/phrases';
-import { defineWord } from '../lexicon/defineWord';
-import { quoteList } from '../phrasing';
 import {
   explainCorrection,
   explainCriterion,
   explainOverallScore,
-  formatChange,
   listCommonMistakes,
   listNextSteps,
   listStrengths,
@@ -18,9 +14,11 @@ import {
   type TutorEssay,
 } from './feedbackAnswers';
 import { LANGUAGE_LESSONS } from './languageLessons';
-import { formatLesson, type Lesson } from './lesson';
+import { formatLesson } from './lesson';
 import { formatBullets } from './markdown';
-import { LINKING_LESSON, PERSONAL_STATEMENT_LESSON, WRITING_LESSONS } from './writingLessons';
+import { relateToEssay } from './relateToEssay';
+import { answerAboutWords, answerCheckRequest } from './wordAnswers';
+import { MARKING_LESSON, PERSONAL_STATEMENT_LESSON, WRITING_LESSONS } from './writingLessons';
 
 const LESSONS = [...WRITING_LESSONS, ...Object.values(LANGUAGE_LESSONS)];
 
@@ -28,18 +26,17 @@ const QUOTE_PATTERN = /["“]([^"“”]*)["”]/g;
 const UNQUOTED_CHANGE_PATTERN = /\bshould\W+(.+?)\W+be\W+(.+?)\W*$/i;
 const WRITING_REQUEST_PATTERN =
   /(?:^|\b(?:you|please) )(?:re-?write|write|draft|rephrase)\b(?<!do you write)|\b(?:model|sample) (?:answer|essay)\b/i;
-const DEFINITION_PATTERN =
-  /(?:what does\W+(?=[a-z-]+\W+mean)|(?:meaning of|define|synonyms? (?:for|of)|another word for)(?: the word)?\W+)([a-z-]+)/i;
 
-export function answerTutorMessage({ message, essay }: TutorRequest): TutorAnswer {
+export async function answerTutorMessage({ message, essay }: TutorRequest): Promise<TutorAnswer> {
   const reply =
+    (await answerCheckRequest(message)) ??
     (essay && answerAboutCorrection(message, essay)) ??
     declineWritingRequest(message, essay) ??
-    answerAboutWord(message) ??
+    answerAboutWords(message) ??
     (essay && answerAboutCriterion(message, essay)) ??
     teachLesson(message, essay) ??
     (essay && answerAboutFeedback(message, essay)) ??
-    admitNoAnswer(essay);
+    answerWithoutTopic(message, essay);
   return { reply };
 }
 
@@ -50,7 +47,10 @@ function answerAboutCorrection(message: string, { feedback }: TutorEssay): strin
   const candidates = feedback.corrections.filter(({ original }) =>
     terms.has(normalizeWord(original)),
   );
-  const correction = candidates.find(({ fix }) => terms.has(normalizeWord(fix))) ?? candidates[0];
+  const correction = maxBy(
+    candidates,
+    ({ fix, sentence }) => [fix, sentence].filter((text) => terms.has(normalizeWord(text))).length,
+  );
   return correction && explainCorrection(correction);
 }
 
@@ -62,16 +62,6 @@ function declineWritingRequest(message: string, essay?: TutorEssay): string | un
   const help =
     teachLesson(message, essay) ?? (essay ? listNextSteps(essay.feedback) : suggestQuestions());
   return `I can’t write it for you, but I can help you to do it yourself.\n\n${help}`;
-}
-
-function answerAboutWord(message: string): string | undefined {
-  const word = DEFINITION_PATTERN.exec(message)?.[1];
-  const entry = word && defineWord(word).entry;
-  if (!entry) return undefined;
-  return compact([
-    `**${word}** (${entry.partOfSpeech}): ${entry.definition}.`,
-    entry.synonyms.length > 0 && `Similar words: *${entry.synonyms.join(', ')}*`,
-  ]).join('\n\n');
 }
 
 function answerAboutCriterion(message: string, { feedback }: TutorEssay): string | undefined {
@@ -93,19 +83,6 @@ function teachLesson(message: string, essay?: TutorEssay): string | undefined {
   return compact([formatLesson(lesson), relateToEssay(lesson, essay)]).join('\n\n');
 }
 
-function relateToEssay(lesson: Lesson, { body, feedback }: TutorEssay): string | undefined {
-  if (lesson === LINKING_LESSON) {
-    const phrases = findPhrases(splitSentences(body), LINKING_PHRASES);
-    return phrases.length > 0
-      ? `Your essay already uses ${quoteList(phrases)}. Add one from a group that you have not tried.`
-      : 'Your essay has none of these yet, so start with one contrast and one result.';
-  }
-  const correction = feedback.corrections.find(
-    ({ category }) => LANGUAGE_LESSONS[category] === lesson,
-  );
-  return correction && `From your essay: ${formatChange(correction)}`;
-}
-
 function answerAboutFeedback(message: string, essay: TutorEssay): string | undefined {
   if (/\b(mistakes?|errors?|wrong|corrections?)\b/i.test(message))
     return listCommonMistakes(essay.feedback);
@@ -120,8 +97,14 @@ function answerAboutFeedback(message: string, essay: TutorEssay): string | undef
   return undefined;
 }
 
-function admitNoAnswer(essay?: TutorEssay): string {
-  return `Sorry, I don’t have an answer to that. I’m a simple tutor with a fixed set of writing topics.\n\n${suggestQuestions(essay)}`;
+function answerWithoutTopic(message: string, essay?: TutorEssay): string {
+  if (/\b(mistakes?|errors?)\b/i.test(message)) return formatLesson(LANGUAGE_LESSONS.other);
+  if (MARKING_LESSON.pattern.test(message)) return formatLesson(MARKING_LESSON);
+  if (/\bthank/i.test(message)) return 'You’re welcome. Good luck with your writing!';
+  const opening = /^(hi|hello|hey)\W*$/i.test(message)
+    ? 'Hello! Let’s work on your writing.'
+    : 'Sorry, I don’t have an answer to that. I’m a simple tutor with a fixed set of writing topics.';
+  return `${opening}\n\n${suggestQuestions(essay)}`;
 }
 
 function suggestQuestions(essay?: TutorEssay): string {

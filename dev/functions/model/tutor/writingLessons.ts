@@ -24,6 +24,50 @@ export const PERSONAL_STATEMENT_LESSON: Lesson = {
   tip: 'Tell the story aloud to a friend, then write it the way you said it.',
 };
 
+export const INTRODUCTION_LESSON: Lesson = {
+  pattern: /\bintro(?:duction)?s?\b|\bopening\b|\bhook\b|\b(?:start|begin) (?:an?|my|the) /i,
+  introduction: 'An introduction needs only two or three sentences.',
+  points: [
+    '**Present the topic** in your own words.',
+    '**Give your answer** to the question.',
+    '**Name your main reasons**, without details.',
+  ],
+  tip: 'Plan your main points first. The introduction is easy when you know what comes next.',
+};
+
+export const CONCLUSION_LESSON: Lesson = {
+  pattern: /\bconclu|\bending\b|\b(?:end|finish) (?:an?|my|the) /i,
+  introduction: 'A conclusion reminds the reader of your answer.',
+  points: [
+    '**Signal** it: *In conclusion, …*',
+    '**Repeat your view** and main reasons in new words.',
+    'Add **no new ideas**. A short look at the future is fine.',
+  ],
+  tip: 'Read your introduction and conclusion together. They should agree, in different words.',
+};
+
+export const LENGTH_LESSON: Lesson = {
+  pattern: /how many words|word (?:count|limit)|how long should/i,
+  introduction: 'Each exam has its own length, and the Editor shows it as you write.',
+  points: [
+    '**Always reach the minimum.** A short answer loses marks.',
+    '**About 10% more** is enough. Extra words often bring extra mistakes.',
+  ],
+  tip: 'If you are short of words, add an example. Do not repeat an idea.',
+};
+
+export const MARKING_LESSON: Lesson = {
+  pattern: /\b(?:improve|band|scores?|tips?|ielts|toefl|exam)\b/i,
+  introduction: 'Examiners look for four things.',
+  points: [
+    '**Content**: answer every part of the question, with reasons and examples.',
+    '**Structure**: give each paragraph one clear idea.',
+    '**Vocabulary**: choose exact words and spell them correctly.',
+    '**Grammar**: mix simple and complex sentences, with few mistakes.',
+  ],
+  tip: 'Analyse an essay, find your lowest score, and revise for that one skill.',
+};
+
 /** The first lesson that matches answers, so specific ones come before general ones. */
 export const WRITING_LESSONS: Lesson[] = [
   LINKING_LESSON,
@@ -37,26 +81,9 @@ export const WRITING_LESSONS: Lesson[] = [
     ],
     tip: 'Show the sentence to a friend. Can they guess what the question was?',
   },
-  {
-    pattern: /\bintro(?:duction)?s?\b|\bopening\b|\bhook\b|\b(?:start|begin) (?:an?|my|the) /i,
-    introduction: 'An introduction needs only two or three sentences.',
-    points: [
-      '**Present the topic** in your own words.',
-      '**Give your answer** to the question.',
-      '**Name your main reasons**, without details.',
-    ],
-    tip: 'Plan your main points first. The introduction is easy when you know what comes next.',
-  },
-  {
-    pattern: /\bconclu|\bending\b|\b(?:end|finish) (?:an?|my|the) /i,
-    introduction: 'A conclusion reminds the reader of your answer.',
-    points: [
-      '**Signal** it: *In conclusion, …*',
-      '**Repeat your view** and main reasons in new words.',
-      'Add **no new ideas**. A short look at the future is fine.',
-    ],
-    tip: 'Read your introduction and conclusion together. They should agree, in different words.',
-  },
+  INTRODUCTION_LESSON,
+  CONCLUSION_LESSON,
+  LENGTH_LESSON,
   {
     pattern: /counter.?argument|other side|both (?:sides|views)|opposing/i,
     introduction: 'Answering the other side makes your own view stronger.',
@@ -151,7 +178,7 @@ export const WRITING_LESSONS: Lesson[] = [
   },
   {
     pattern:
-      /(?<!sentence )\bstructure\b|organi[sz]e|\bplan(?:ning)?\b|\boutline\b|(?:good|better|strong|write an) essay|task 2|improve my writing/i,
+      /(?<!sentence )\bstructure\b|organi[sz]e|\bplan(?:ning)?\b|\boutline\b|(?:good|better|strong|write an) essay|task 2/i,
     introduction: 'Four paragraphs are enough for most exam essays.',
     points: [
       '**Introduction**: the topic and your answer',

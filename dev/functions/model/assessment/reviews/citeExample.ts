@@ -1,4 +1,4 @@
-import type { EssayCorrection } from '../../corrections/proposeCorrections';
+import type { EssayCorrection } from '../../corrections/findCorrections';
 import type { ParsedEssay } from '../parseEssay';
 
 const LAST_THREE_WORDS_PATTERN = /(?<!\S)(?:[\p{L}'’]+[^\S\n]){1,3}$/u;

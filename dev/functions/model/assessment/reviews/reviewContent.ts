@@ -7,7 +7,8 @@ import { measureRelevance, type Relevance } from '../relevance';
 import { CONTENT_CHECKS, type ContentCheck } from './contentChecks';
 import { REQUIREMENT_PENALTY, type Observation, type Review } from './review';
 
-const MAX_LENGTH_PENALTY = 60;
+const MAX_LENGTH_PENALTY = 30;
+const FAR_TOO_SHORT_SHARE = 0.8;
 const MIN_DEVELOPED_WORDS = 200;
 
 export function reviewContent(essay: ParsedEssay): Review {
@@ -25,6 +26,9 @@ export function reviewContent(essay: ParsedEssay): Review {
 
 function describeRelevance(essay: ParsedEssay, { usedKeywords, verdict }: Relevance): string {
   const length = formatCount(essay.words.length, 'word');
+  if (essay.wordRange && essay.words.length < essay.wordRange.minWords * FAR_TOO_SHORT_SHARE) {
+    return `With ${length} instead of ${essay.wordRange.minWords}, you have little room to develop your ideas.`;
+  }
   if (verdict === 'accepted' && usedKeywords.length > 1) {
     return `In ${length}, you take up key ideas from the task, such as ${quoteList(usedKeywords)}.`;
   }

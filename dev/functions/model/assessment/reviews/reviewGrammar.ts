@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import { CORRECTION_CATEGORY_LABELS } from '../../../../../src/domain/correction';
 import { formatCount } from '../../../../../src/domain/formatCount';
 import { groupByCategory, type CorrectionGroup } from '../../corrections/groupByCategory';
-import type { EssayCorrection } from '../../corrections/proposeCorrections';
+import type { EssayCorrection } from '../../corrections/findCorrections';
 import { quoteAround } from '../../phrasing';
 import { LANGUAGE_LESSONS } from '../../tutor/languageLessons';
 import type { ParsedEssay } from '../parseEssay';
@@ -16,8 +16,7 @@ const MAX_MODEL_SENTENCE_WORDS = 32;
 
 /** With more detected errors than this, any sentence is likely to hold an undetected one. */
 const MAX_ERROR_RATE_FOR_PRAISE = 0.02;
-const SUBORDINATOR_PATTERN =
-  /\b(?:although|though|whereas|while|unless|which|who|where|if|when|since)\b/g;
+const SUBORDINATOR_PATTERN = /\b(?:although|though|whereas|while|unless|which|who|where|if)\b/g;
 
 export function reviewGrammar(essay: ParsedEssay): Review {
   const corrections = essay.corrections.filter(({ type }) => type === 'grammar');
@@ -51,7 +50,8 @@ function checkComplexity({ sentences, corrections, words }: ParsedEssay): Observ
   );
   if (complexSentences.length === 0) {
     return {
-      suggestion: 'Show more range. Join two related sentences with “although”, “which” or “if”.',
+      suggestion:
+        'To show more range, join two related sentences with “although”, “which” or “if”.',
     };
   }
   const bestSentence = maxBy(

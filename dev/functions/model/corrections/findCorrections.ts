@@ -5,7 +5,7 @@ import type {
 } from '../../../../src/domain/correction';
 import type { TextRange } from '../../../../src/domain/text/textRange';
 import { tokenizeWords } from '../../../../src/domain/text/tokenizeWords';
-import type { Finding } from './finding';
+import { findMistakes } from './findMistakes';
 
 export type EssayCorrection = ProposedCorrection & TextRange;
 
@@ -19,7 +19,12 @@ const NON_GRAMMAR_TYPES: Partial<Record<CorrectionCategory, CorrectionType>> = {
   register: 'style',
 };
 
-export function proposeCorrections(body: string, findings: Finding[]): EssayCorrection[] {
+/** Returns corrections in text order. Words of `promptText` count as correctly spelt. */
+export async function findCorrections(
+  body: string,
+  promptText?: string,
+): Promise<EssayCorrection[]> {
+  const findings = await findMistakes(body, promptText);
   const words = tokenizeWords(body);
   return findings.map(({ startIndex, endIndex, fix, category, explanation }) => {
     const lastWord = words.findLast((word) => word.endIndex <= endIndex + CONTEXT_LENGTH);

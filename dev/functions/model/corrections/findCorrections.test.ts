@@ -1,8 +1,5 @@
-import { loadDictionary } from '../../../../src/content/dictionary';
-import { lintText } from '../../../../src/domain/lint/lintText';
 import { locateCorrections } from '../../../../src/domain/locateCorrections';
-import { findMistakes } from './findMistakes';
-import { proposeCorrections } from './proposeCorrections';
+import { findCorrections } from './findCorrections';
 
 jest.mock('./harperLinter', () =>
   require('../../../../test/support/requireOutsideJest').requireOutsideJest(
@@ -11,8 +8,7 @@ jest.mock('./harperLinter', () =>
 );
 
 async function correctText(body) {
-  const findings = await findMistakes(body, lintText(body, loadDictionary()));
-  return locateCorrections(body, proposeCorrections(body, findings));
+  return locateCorrections(body, await findCorrections(body));
 }
 
 it.each([
@@ -79,4 +75,8 @@ it('explains a missing double letter', async () => {
   expect(await correctText('It is only the begining.')).toMatchObject([
     { explanation: '“beginning” has a double “n”.' },
   ]);
+});
+
+it('proposes nothing that is too long for a correction', async () => {
+  expect(await correctText(`It was ${'x'.repeat(3000)} , then.`)).toEqual([]);
 });
