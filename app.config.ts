@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 type Plugin = NonNullable<ExpoConfig['plugins']>[number];
 
@@ -52,7 +52,16 @@ function withAndroidStorageLimit(config: ExpoConfig): ExpoConfig {
   }));
 }
 
-export default withAndroidStorageLimit({
+/** The app and its essays are in English, so a right-to-left phone language must not mirror them. */
+function withoutAndroidMirroring(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
+const BASE_CONFIG: ExpoConfig = {
   name: 'Greenpen',
   slug: 'greenpen',
   description: 'Essay Writing Coach',
@@ -104,4 +113,6 @@ export default withAndroidStorageLimit({
     ...listGoogleSignInPlugins(),
   ],
   extra: BUILD_SETTINGS,
-});
+};
+
+export default withoutAndroidMirroring(withAndroidStorageLimit(BASE_CONFIG));

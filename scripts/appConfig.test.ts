@@ -77,6 +77,10 @@ describe('with no settings', () => {
     expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('true');
   });
 
+  it('does not mirror the layout on a right-to-left Android phone', () => {
+    expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
+  });
+
   it("raises Android's storage limit", () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
