@@ -1,3 +1,4 @@
+import { getAuth } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import type { SocialAuthProvider } from '../../src/services/socialAuthProvider';
@@ -18,6 +19,7 @@ export const emulatorSocialAuthProvider: SocialAuthProvider = {
 
 /** The Auth emulator accepts a token's claims as plain JSON. */
 async function requestIdToken(providerName: string): Promise<string | undefined> {
-  const email = await emailRequests.requestResponse(providerName);
+  // A signed-in user is confirming a deletion, and iOS cannot show a second dialog above that one.
+  const email = getAuth().currentUser?.email ?? (await emailRequests.requestResponse(providerName));
   return email && JSON.stringify({ sub: `${providerName}:${email}`, email, email_verified: true });
 }

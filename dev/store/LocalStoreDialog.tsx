@@ -13,7 +13,11 @@ const OPTIONS: { outcome: PaymentOutcome; title: string; subtitle?: string }[] =
     subtitle: 'Restart to get the credits',
   },
   { outcome: 'failed', title: 'Card is declined' },
-  { outcome: 'unavailable', title: 'Store is unavailable' },
+  {
+    outcome: 'unavailable',
+    title: 'Store is unavailable',
+    subtitle: 'It is back when you restart',
+  },
   { outcome: 'refunded', title: 'Payment is refunded' },
   { outcome: 'forged', title: 'Receipt is forged' },
 ];

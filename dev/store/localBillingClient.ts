@@ -22,13 +22,14 @@ const PRODUCTS = [
 const transactionSchema = z.object({ id: z.string(), productId: z.string(), receipt: z.string() });
 const unfinishedTransactions = defineCollection('localStoreTransaction', transactionSchema);
 
-/** Held in memory, so a pending payment is complete after a restart. */
+// Held in memory, so after a restart each pending payment is complete and the store is available.
 const pendingTransactionIds = new Set<string>();
+let isAvailable = true;
 
 export const paymentRequests = createDialogRequests<PaymentOutcome>();
 
 export const localBillingClient: BillingClient = {
-  listProducts: async () => PRODUCTS,
+  listProducts: async () => (isAvailable ? PRODUCTS : []),
   buyProduct,
   listUnfinishedPurchases: async () =>
     (await unfinishedTransactions.readAll('device')).map(createPurchase),
@@ -38,6 +39,7 @@ export const localBillingClient: BillingClient = {
 
 async function buyProduct(productId: string, accountToken: string): Promise<StorePurchase> {
   const outcome = await paymentRequests.requestResponse(productId);
+  isAvailable = outcome !== 'unavailable';
   if (outcome === undefined) throw new BillingError('cancelled');
   if (outcome === 'failed' || outcome === 'unavailable') throw new BillingError(outcome);
 

@@ -11,7 +11,7 @@ const PURCHASE_STATES = [
   { name: 'pending', outcomeLabel: 'Payment is pending', text: 'not complete yet' },
   { name: 'cancelled', outcomeLabel: 'Cancel', text: 'You paid nothing' },
   { name: 'declined', outcomeLabel: 'Card is declined', text: 'The payment did not work' },
-  { name: 'unavailable', outcomeLabel: 'Store is unavailable', text: 'cannot reach the store' },
+  { name: 'refunded', outcomeLabel: 'Payment is refunded', text: 'no credits were added' },
   { name: 'paying', outcomeLabel: 'App is killed after paying', text: 'Waiting for the store' },
 ];
 
@@ -36,6 +36,32 @@ for (const { name, outcomeLabel, text } of PURCHASE_STATES) {
     await captureScreen(page, `store-${name}`);
   });
 }
+
+test('store, confirming', async ({ page }) => {
+  await signUp(page);
+  await page.route('**/verifyPurchase', () => {});
+  await page.route(LEDGER_QUERY_URL, () => {});
+  await openStore(page);
+  await buySelectedPack(page);
+  await expect(page.getByText('Adding your credits')).toBeVisible();
+  await captureScreen(page, 'store-confirming');
+
+  await page.getByRole('button', { name: 'See all credit activity' }).click();
+  await captureScreen(page, 'credit-activity-loading');
+});
+
+test('store, unavailable', async ({ page }) => {
+  await signUp(page);
+  await openStore(page);
+  await page.getByRole('button', { name: /^Buy / }).click();
+  await captureScreen(page, 'local-store');
+
+  await page.getByRole('button', { name: 'Store is unavailable' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await openStore(page);
+  await expect(page.getByText('The store is not available')).toBeVisible();
+  await captureScreen(page, 'store-unavailable');
+});
 
 test('store, offline', async ({ page, context }) => {
   await signUp(page);
