@@ -22,6 +22,7 @@ export const ADDED_WORDS = splitWordList(`
   overtourism policymaking relatable renewables reskill reskilling skillset telemedicine telework
   teleworking timeframe tradeoff tradeoffs underserved unsustainably upskill upskilling videogame
   videogames vlog vlogger vloggers vlogs walkable wearables webpage webpages wellbeing wifi
+  afterschool driverless olds sunburnt
 `);
 
 /** In an essay these are nearly always typos. Without `i`, the pronoun needs its capital. */

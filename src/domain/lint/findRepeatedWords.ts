@@ -10,6 +10,8 @@ const REPEATABLE_WORDS = new Set([
   'you', // If they ask you you must answer.
   'it', // When I tried it it worked.
   'very', // It was very very cold.
+  'many', // It was many many years ago.
+  'much', // It is much much better.
   'do', // They do do their homework.
   'bye', // He waved bye bye.
   'ha', // Ha ha, very funny.

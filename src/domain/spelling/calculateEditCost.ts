@@ -1,6 +1,6 @@
 import { splitWordList } from '../text/splitWordList';
 
-/** Costs are negative log-likelihoods, so the mistakes that learners often make cost least. */
+/** Negative log-likelihoods fitted on TOEFL-Spell (see docs/spelling.md): usual mistakes cost least. */
 const OMISSION_COSTS = {
   doubled: 1.9,
   punctuation: 1,

@@ -6,7 +6,10 @@ interface SimilarEntry extends DictionaryEntry {
   editCount: number;
 }
 
-/** Returns the entries with the first letter of `typedKey` that are at most `maxEditCount` away. */
+/**
+ * Returns entries that are at most `maxEditCount` edits from `typedKey`. For speed, it compares only
+ * those that share its first letter and at least one of its next two.
+ */
 export function findSimilarEntries(
   typedKey: string,
   dictionary: Dictionary,
@@ -17,11 +20,20 @@ export function findSimilarEntries(
   const endIndex = sortedIndex(keys, `${firstLetter}\uFFFF`);
   const minLength = typedKey.length - maxEditCount;
   const maxLength = typedKey.length + maxEditCount;
+  const [, secondLetter, thirdLetter] = typedKey;
   const entries: SimilarEntry[] = [];
 
   for (let keyIndex = sortedIndex(keys, firstLetter); keyIndex < endIndex; keyIndex++) {
     const key = keys[keyIndex] ?? '';
     if (key.length < minLength || key.length > maxLength) {
+      continue;
+    }
+    if (
+      key[1] !== secondLetter &&
+      key[1] !== thirdLetter &&
+      key[2] !== secondLetter &&
+      key[2] !== thirdLetter
+    ) {
       continue;
     }
     const editCount = distance(typedKey, key);
