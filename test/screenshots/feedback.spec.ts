@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { summariseEssay } from '../../src/domain/essaySummary';
 import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import { CANNED_SOURCE_MATERIALS } from '../fakes/cannedOutputs';
 import { ARABIC_EXPLANATION, buildMarkedEssay, buildRevisedEssay } from '../fixtures/markedEssays';
 import { buildEssay } from '../fixtures/records';
 import { captureScreen } from '../support/browser/captureScreen';
+import { openFromHistory } from '../support/browser/editor';
 import { exportPdf, seedAndOpenFeedback } from '../support/browser/feedback';
 import { expect, test } from '../support/browser/fixtures';
 import { signUp } from '../support/browser/signIn';
@@ -116,6 +118,18 @@ test('feedback refused for lack of credits', async ({ page }) => {
   await captureScreen(page, 'feedback-no-credits');
 });
 
+test('feedback for an unreadable essay', async ({ page }) => {
+  const essay = buildMarkedEssay();
+  await signUp(page);
+  await seedRecords(page, {
+    [`essay:${essay.id}`]: {},
+    [`essaySummary:${essay.id}`]: summariseEssay(essay),
+  });
+  await openFromHistory(page, essay.title);
+  await expect(page.getByText('We cannot find this essay')).toBeVisible();
+  await captureScreen(page, 'feedback-missing');
+});
+
 test('comparison', async ({ page }) => {
   await signUp(page);
   await seedAndOpenFeedback(page, [buildMarkedEssay(), buildRevisedEssay()]);
@@ -123,6 +137,10 @@ test('comparison', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Compare versions' }).click();
   await captureScreen(page, 'comparison');
+
+  await page.getByRole('button', { name: 'Show 1 still to fix' }).click();
+  await scrollToTop(page.getByText('5 of 6 corrections fixed').locator('..'));
+  await captureScreen(page, 'comparison-unfixed');
 
   await scrollToTop(page.getByText('Secondly, the price'));
   await captureScreen(page, 'comparison-diff');

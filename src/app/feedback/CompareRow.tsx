@@ -13,7 +13,7 @@ export function CompareRow({ essay }: { essay: AnalysedEssay }): ReactElement | 
   if (!earlier && !essay.revision) return null;
 
   const subtitle = earlier?.result
-    ? `${describeScoreChange(essay.feedback.overall - earlier.result.overall)} since version ${earlier.version}`
+    ? `${describeScoreChange(essay.feedback.overall - earlier.result.overall)} since version\u00A0${earlier.version}`
     : 'See what you changed';
   return (
     <RowCard>

@@ -1,9 +1,9 @@
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
+import { Icon, type IconName } from '../../components/ui/Icon';
 import { ScoreRing } from '../../components/ui/ScoreRing';
 import { Text } from '../../components/ui/Text';
 import { CARD_PADDING } from '../../constants/layout';
@@ -19,7 +19,7 @@ export function ScoreCard({ essay }: { essay: AnalysedEssay }): ReactElement {
   const isShortScreen = useIsShortScreen();
   const goal = usePreferencesStore((preferences) => preferences.goal);
   const goalDistance = describeGoalDistance(goal, essay.mode, essay.feedback.overall);
-  const details = compact([formatCount(essay.wordCount, 'word'), describeTimeTaken(essay)]);
+  const timeTaken = describeTimeTaken(essay);
   return (
     <Card style={styles.card}>
       <ScoreRing score={essay.feedback.overall} size={isShortScreen ? 84 : 104} />
@@ -28,9 +28,10 @@ export function ScoreCard({ essay }: { essay: AnalysedEssay }): ReactElement {
           {`${EXAM_FORMATS[essay.mode].label} · estimate`}
         </Text>
         <Text variant={isShortScreen ? 'title' : 'display'}>{describeResult(essay)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {details.join(' · ')}
-        </Text>
+        <View style={styles.details}>
+          <Detail icon="align-left" text={formatCount(essay.wordCount, 'word')} />
+          {timeTaken !== undefined && <Detail icon="clock" text={timeTaken} />}
+        </View>
         {goalDistance !== undefined && (
           <View style={styles.goal}>
             <Chip icon="trending-up" tone="primary" label={goalDistance} />
@@ -41,8 +42,22 @@ export function ScoreCard({ essay }: { essay: AnalysedEssay }): ReactElement {
   );
 }
 
+function Detail({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size={12} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: CARD_PADDING },
   texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  detailText: { flexShrink: 1 },
   goal: { flexDirection: 'row', marginTop: 4 },
 });

@@ -16,7 +16,7 @@ import type { AnalysedEssay } from '../../domain/essay';
 import { formatBand } from '../../domain/scoring/bands';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
-const RING_SIZE = 84;
+const RING_SIZE = 78;
 
 interface ScoreChangeCardProps {
   earlier: AnalysedEssay;
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   versions: { flexDirection: 'row', paddingBottom: 4, borderBottomWidth: 1 },
   version: { flex: 1, alignItems: 'center' },
   band: { marginTop: 6 },
-  overallChange: { height: RING_SIZE, justifyContent: 'center', marginHorizontal: -6 },
+  overallChange: { height: RING_SIZE, justifyContent: 'center', marginHorizontal: -2 },
   criterion: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   name: { flex: 1, fontSize: 14, lineHeight: 19 },
   change: { minWidth: 46 },

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
+import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { CHAT_COST_TENTHS, formatCredits } from '../../domain/credits';
 import { formatCount } from '../../domain/formatCount';
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../domain/limits';
@@ -18,7 +19,7 @@ import { useChatDraft } from './useChatDraft';
 import type { MessageSender } from './useMessageSender';
 
 const COST_LABEL = formatCredits(CHAT_COST_TENTHS);
-const MAX_INPUT_HEIGHT_FRACTION = 0.17;
+const MAX_INPUT_HEIGHT_FRACTION = 0.15;
 const COUNTER_THRESHOLD = 200;
 
 interface ComposerProps {
@@ -72,7 +73,7 @@ export function Composer({
           value={draft.text}
           onChangeText={draft.setText}
           containerStyle={styles.field}
-          style={{ maxHeight }}
+          style={[styles.input, { maxHeight }]}
         />
         <View style={styles.send}>
           <Text variant="caption" color="textSecondary" align="center">
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
   footer: { gap: 8 },
   footerWithStarters: { gap: 2, paddingTop: 2 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  field: { flex: 1 },
-  send: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
+  field: { flex: 1, paddingVertical: 3 },
+  input: { minHeight: MIN_TARGET_SIZE, paddingVertical: 11 },
+  send: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 3 },
 });

@@ -47,6 +47,10 @@ it.each([
   expect(readText(reply)).toBe(reply);
 });
 
+it('shows an escaped character without its backslash', () => {
+  expect(readText('\\*not italic\\*')).toBe('*not italic*');
+});
+
 it('shows only the words of a link', () => {
   expect(readText('Read [this guide](https://example.com).')).toBe('Read this guide.');
 });

@@ -1,18 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Essay } from '../../../src/domain/essay';
+import { openFromHistory } from './editor';
 import { seedEssays } from './storage';
-
-/** Starts on any tab. */
-export async function openFeedback(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'History' }).click();
-  await page.getByRole('button', { name: `${title}, ` }).click();
-}
 
 /** Stores the essays and opens the feedback of the last one. */
 export async function seedAndOpenFeedback(page: Page, essays: Essay[]) {
   await seedEssays(page, essays);
-  await openFeedback(page, essays.at(-1).title);
+  await openFromHistory(page, essays.at(-1).title);
 }
 
 export function getMessageInput(page: Page) {
