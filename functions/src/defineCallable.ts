@@ -44,7 +44,7 @@ const ERROR_CODES: Record<ServerErrorReason, FunctionsErrorCode> = {
   'receipt-pending': 'failed-precondition',
   'receipt-wrong-account': 'permission-denied',
   'store-unavailable': 'unavailable',
-  'apple-authorization-required': 'failed-precondition',
+  'apple-authorization-required': 'unavailable',
 };
 
 /** `callerId` is the uid in a user callable and the IP address in a guest callable. */

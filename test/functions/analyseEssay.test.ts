@@ -2,7 +2,7 @@ import { analyseEssay } from '../../functions/src/analysis/analyseEssay';
 import { findTask } from '../../src/content/tasks';
 import { CANNED_SOURCE_MATERIALS } from '../fakes/cannedOutputs';
 import { TRANSPORT_ESSAY, TRANSPORT_QUESTION } from '../fixtures/essays';
-import { createUser, getProfile } from '../support/server/accounts';
+import { createUser, getProfile, setLevel } from '../support/server/accounts';
 import { countFirestoreOperations } from '../support/server/countFirestoreOperations';
 import { getOutcome } from '../support/server/outcomes';
 import { buildAnalysisRequest, createScriptedContext } from '../support/server/scriptedContext';
@@ -82,6 +82,12 @@ describe('with a taskId', () => {
     const response = await submitEssay({ taskId }, createScriptedContext({ score }));
 
     expect([response, await getProfile(user)]).toMatchObject([{ level }, { level }]);
+  });
+
+  it('raises a later level at its own last task', async () => {
+    await setLevel(user, 'advanced');
+
+    expect(await submitEssay({ taskId: 'task-24' })).toMatchObject({ level: 'expert' });
   });
 
   it('raises the level once when the same task is passed twice', async () => {

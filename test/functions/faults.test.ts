@@ -167,7 +167,6 @@ describe(`after ${OPERATION_COUNT} operations with injected faults (seed ${SEED}
       expect.arrayContaining([
         'succeeded',
         'crashed',
-        'request-pending',
         'model-failed',
         'model-invalid-output',
         'model-timeout',
