@@ -7,9 +7,7 @@ import { createElement } from 'react';
 import { App } from './src/app/App';
 import { initializeFirebase } from './src/firebase/initializeFirebase';
 import { getBuildSetting } from './src/services/buildSettings';
-import { mlKitTextRecognizer } from './src/services/mlKitTextRecognizer';
-import { phoneFileTransfer } from './src/services/phoneFileTransfer';
-import { phonePdfExporter } from './src/services/phonePdfExporter';
+import { phoneServices } from './src/services/phoneServices';
 import { phoneSocialAuthProvider } from './src/services/phoneSocialAuthProvider';
 import { provideServices } from './src/services/services';
 import { storeBillingClient } from './src/services/storeBillingClient';
@@ -26,11 +24,9 @@ initializeFirebase(
 );
 
 provideServices({
+  ...phoneServices,
   billingClient: storeBillingClient,
-  fileTransfer: phoneFileTransfer,
-  pdfExporter: phonePdfExporter,
   socialAuthProvider: phoneSocialAuthProvider,
-  textRecognizer: mlKitTextRecognizer,
 });
 
 registerRootComponent(() => createElement(App));

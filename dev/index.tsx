@@ -4,16 +4,12 @@ import { Platform } from 'react-native';
 
 import { App } from '../src/app/App';
 import { SignInAccessoryContext } from '../src/app/auth/SignInAccessoryContext';
-import { mlKitTextRecognizer } from '../src/services/mlKitTextRecognizer';
-import { phoneFileTransfer } from '../src/services/phoneFileTransfer';
-import { phonePdfExporter } from '../src/services/phonePdfExporter';
+import { phoneServices } from '../src/services/phoneServices';
 import { provideServices } from '../src/services/services';
 import { connectToEmulators } from './connectToEmulators';
 import { ModelStandInNotice } from './ModelStandInNotice';
-import { browserFileTransfer } from './preview/browserFileTransfer';
-import { browserPdfExporter } from './preview/browserPdfExporter';
 import { PreviewInputs } from './preview/PreviewInputs';
-import { tesseractTextRecognizer } from './preview/tesseractTextRecognizer';
+import { previewServices } from './preview/previewServices';
 import { SampleAccountButton } from './sampleAccount/SampleAccountButton';
 import { emulatorSocialAuthProvider } from './socialAuth/emulatorSocialAuthProvider';
 import { TestAccountDialog } from './socialAuth/TestAccountDialog';
@@ -26,11 +22,9 @@ const isModelStandIn = process.env.EXPO_PUBLIC_IS_MODEL_STAND_IN === 'true';
 connectToEmulators();
 
 provideServices({
+  ...(isPreview ? previewServices : phoneServices),
   billingClient: localBillingClient,
-  fileTransfer: isPreview ? browserFileTransfer : phoneFileTransfer,
-  pdfExporter: isPreview ? browserPdfExporter : phonePdfExporter,
   socialAuthProvider: emulatorSocialAuthProvider,
-  textRecognizer: isPreview ? tesseractTextRecognizer : mlKitTextRecognizer,
 });
 
 function DevApp(): ReactElement {

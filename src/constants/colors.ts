@@ -7,6 +7,7 @@ const SHARED_COLORS = {
   brand: '#007a52',
   gradientShade: 'rgba(0, 0, 0, 0.18)',
   gradientHighlight: 'rgba(255, 255, 255, 0.08)',
+  cameraScrim: 'rgba(0, 0, 0, 0.66)',
   gradientOutline: 'rgba(255, 255, 255, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   black: '#000000',

@@ -4,12 +4,18 @@ import type { PdfExporter } from './pdfExporter';
 import type { SocialAuthProvider } from './socialAuthProvider';
 import type { TextRecognizer } from './textRecognizer';
 
-export interface Services {
-  billingClient: BillingClient;
+/** The services that need only the device. */
+export interface DeviceServices {
+  deleteCachedPhotos: () => void;
   fileTransfer: FileTransfer;
+  openSystemSettings: () => Promise<void>;
   pdfExporter: PdfExporter;
-  socialAuthProvider: SocialAuthProvider;
   textRecognizer: TextRecognizer;
+}
+
+export interface Services extends DeviceServices {
+  billingClient: BillingClient;
+  socialAuthProvider: SocialAuthProvider;
 }
 
 let providedServices: Services | undefined;

@@ -26,6 +26,7 @@ export async function launchApp({ tab, route, params, services }: LaunchOptions 
   provideServices({
     billingClient: createFakeBillingClient(),
     socialAuthProvider: createFakeSocialAuthProvider(),
+    deleteCachedPhotos: () => {},
     ...services,
   } as Services);
   const tabsRoute = { name: 'Tabs', params: { screen: tab ?? 'Home' } };
