@@ -1,7 +1,7 @@
 import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
 
-export interface ScorePair {
+interface ScorePair {
   human: number;
   predicted: number;
 }

@@ -1,3 +1,5 @@
+import '../../../../test/support/loadHarperOutsideJest';
+
 import sortBy from 'lodash/sortBy';
 
 import { createFeedback } from '../../../../functions/src/analysis/createFeedback';
@@ -13,12 +15,6 @@ import {
   WEAK_ARGUMENT,
 } from '../../../../test/fixtures/gradedEssays';
 import { RuleBasedModelClient } from '../ruleBasedModelClient';
-
-jest.mock('../corrections/harperLinter', () =>
-  require('../../../../test/support/requireOutsideJest').requireOutsideJest(
-    'dev/functions/model/corrections/harperLinter.ts',
-  ),
-);
 
 async function analyseEssay(mode, essay) {
   const dependencies = {

@@ -1,11 +1,7 @@
+import '../../../../test/support/loadHarperOutsideJest';
+
 import { locateCorrections } from '../../../../src/domain/locateCorrections';
 import { findCorrections } from './findCorrections';
-
-jest.mock('./harperLinter', () =>
-  require('../../../../test/support/requireOutsideJest').requireOutsideJest(
-    'dev/functions/model/corrections/harperLinter.ts',
-  ),
-);
 
 async function correctText(body) {
   return locateCorrections(body, await findCorrections(body));

@@ -1,15 +1,11 @@
+import '../../../../test/support/loadHarperOutsideJest';
+
 import {
   buildWhyQuestion,
   listStarterQuestions,
 } from '../../../../src/domain/tutor/suggestedQuestions';
 import { TRANSPORT_ESSAY } from '../../../../test/fixtures/essays';
 import { answerTutorMessage } from './answerTutorMessage';
-
-jest.mock('../corrections/harperLinter', () =>
-  require('../../../../test/support/requireOutsideJest').requireOutsideJest(
-    'dev/functions/model/corrections/harperLinter.ts',
-  ),
-);
 
 const AGREEMENT_CORRECTION = {
   type: 'grammar',
