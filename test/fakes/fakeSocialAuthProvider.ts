@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
+
 /** A user who accepts every request from Google and Apple. */
 export function createFakeSocialAuthProvider() {
   return {
-    isAppleAvailable: true,
+    isAppleAvailable: Platform.OS === 'ios',
     requestGoogleIdToken: jest.fn().mockResolvedValue('google-id-token'),
     requestAppleAuthorization: jest.fn().mockResolvedValue({
       idToken: 'apple-id-token',

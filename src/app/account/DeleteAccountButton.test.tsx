@@ -96,6 +96,10 @@ describe('after the call fails', () => {
 describe('for an Apple user', () => {
   const APPLE_USER = { providerIds: ['apple.com'] };
 
+  beforeEach(() => {
+    socialAuthProvider.isAppleAvailable = true;
+  });
+
   it('sends a new authorization code', async () => {
     await confirmDeletion(APPLE_USER);
 

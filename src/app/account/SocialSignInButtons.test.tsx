@@ -1,10 +1,20 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { AppleAuthenticationButton } from 'expo-apple-authentication';
+import { screen } from '@testing-library/react-native';
 
 import { fakeAuthModule, setAuthUser, stubCallable } from '../../../test/fakes/fakeFirebase';
 import { createFakeSocialAuthProvider } from '../../../test/fakes/fakeSocialAuthProvider';
 import { buildProfile, USER_ID } from '../../../test/fixtures/records';
 import { launchApp, pressButton } from '../../../test/support/app/renderApp';
+
+// The real button gets its role and label from iOS.
+jest.mock('expo-apple-authentication', () => {
+  const { Button } = require('react-native');
+  return {
+    ...jest.requireActual('expo-apple-authentication'),
+    AppleAuthenticationButton: ({ onPress }) => (
+      <Button title="Continue with Apple" onPress={onPress} />
+    ),
+  };
+});
 
 const { signInWithCredential } = fakeAuthModule;
 
@@ -26,11 +36,6 @@ async function continueWithGoogle() {
   await pressButton('Continue with Google');
 }
 
-/** iOS gives this button its role and label, so under Jest it has neither. */
-function queryAppleButton() {
-  return screen.UNSAFE_queryByType(AppleAuthenticationButton);
-}
-
 it('opens Home after a Google sign-in', async () => {
   await continueWithGoogle();
 
@@ -38,9 +43,10 @@ it('opens Home after a Google sign-in', async () => {
 });
 
 it("gives Firebase Apple's token with the raw nonce", async () => {
+  socialAuthProvider.isAppleAvailable = true;
   await openSignIn();
 
-  await fireEventAsync.press(queryAppleButton());
+  await pressButton(/Continue with Apple/i);
 
   expect(signInWithCredential).toHaveBeenCalledWith(expect.anything(), {
     providerId: 'apple.com',
@@ -54,7 +60,7 @@ it("leaves out Apple's button where Apple sign-in is not available", async () =>
 
   await openSignIn();
 
-  expect(queryAppleButton()).toBeNull();
+  expect(screen.queryByRole('button', { name: /Apple/i })).toBeNull();
 });
 
 it('shows no error when the user cancels', async () => {
