@@ -130,6 +130,19 @@ test('feedback for an unreadable essay', async ({ page }) => {
   await captureScreen(page, 'feedback-missing');
 });
 
+test('feedback after a failed export', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.print = () => {
+      throw new Error('printing failed');
+    };
+  });
+  await signUp(page);
+  await seedAndOpenFeedback(page, [buildMarkedEssay()]);
+  await page.getByRole('button', { name: 'Export PDF' }).click();
+  await expect(page.getByText('We could not make the PDF')).toBeVisible();
+  await captureScreen(page, 'feedback-export-failed');
+});
+
 test('comparison', async ({ page }) => {
   await signUp(page);
   await seedAndOpenFeedback(page, [buildMarkedEssay(), buildRevisedEssay()]);

@@ -57,3 +57,17 @@ test('tutor in Arabic, failed and blocked', async ({ page, context }) => {
   await expect(page.getByRole('button', { name: 'Get credits' })).toBeVisible();
   await captureScreen(page, 'tutor-no-credits');
 });
+
+test('tutor opened by Ask why, then disconnected', async ({ page, context }) => {
+  await signUp(page);
+  await seedAndOpenFeedback(page, [buildMarkedEssay()]);
+  await page.getByRole('tab', { name: 'Corrections' }).click();
+  await page.getByRole('button', { name: 'Ask why: are' }).click();
+  await captureScreen(page, 'tutor-ask-why');
+
+  await page.route('**/chatTutor', () => {});
+  await sendMessage(page, await getMessageInput(page).inputValue());
+  await context.setOffline(true);
+  await expect(page.getByText('The reply will arrive')).toBeVisible();
+  await captureScreen(page, 'tutor-waiting-offline');
+});

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { Feedback } from '../feedback';
 import { formatCount } from '../formatCount';
 
-export interface CriterionChange {
+interface CriterionChange {
   name: string;
   earlierScore: number;
   laterScore: number;

@@ -6,7 +6,7 @@ import type { DiffToken } from './tokenizeForDiff';
 const PHRASE_TOKEN_COUNT = 3;
 
 /** The token indexes at which a passage common to both texts starts. */
-export interface DiffAnchor {
+interface DiffAnchor {
   earlierIndex: number;
   laterIndex: number;
 }
