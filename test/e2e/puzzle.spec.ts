@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { PUZZLES } from '../../src/content/puzzles';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -8,20 +6,17 @@ import {
   openGuestPuzzle,
   startDrag,
 } from '../support/browser/puzzle';
+import { pressButton } from '../support/browser/pressButton';
 import { signIn, signUp } from '../support/browser/signIn';
 import { createEmail } from '../support/server/accounts';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('acceptance check 10: an easy puzzle dragged into order is solved, and Stats updates', async ({
   page,
 }) => {
   await signUp(page);
-  await pressButton(page, 'Paragraph puzzle');
+  await pressButton(page, /Paragraph puzzle/);
   await pressButton(page, 'Check');
-  await pressButton(page, 'See all your progress');
+  await pressButton(page, /See all your progress/);
   await expect(page.getByLabel('Puzzles solved: 0%')).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Next puzzle');
@@ -30,7 +25,7 @@ test('acceptance check 10: an easy puzzle dragged into order is solved, and Stat
   await pressButton(page, 'Check');
 
   await expect(page.getByText(/^Solved in \d moves?$/)).toBeVisible();
-  await pressButton(page, 'See all your progress');
+  await pressButton(page, /See all your progress/);
   await expect(page.getByLabel('Puzzles solved: 50%')).toBeVisible();
 });
 
@@ -39,7 +34,7 @@ test("a guest's result moves to the account at sign-in", async ({ page }) => {
   await dragIntoOrder(page, PUZZLES.easy[0]);
   await pressButton(page, 'Check');
 
-  await pressButton(page, 'Sign in to follow your progress');
+  await pressButton(page, /Sign in to follow your progress/);
   await signIn(page, createEmail());
 
   await expect(page.getByText('Easy · 1 of 12 solved')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { buildAnalysedEssay, buildEssay } from '../fixtures/records';
 import { captureScreen } from '../support/browser/captureScreen';
@@ -6,6 +6,7 @@ import { openFromHistory } from '../support/browser/editor';
 import { seedAndOpenFeedback } from '../support/browser/feedback';
 import { expect, test } from '../support/browser/fixtures';
 import { getTaskCard, openPractice } from '../support/browser/practice';
+import { pressButton } from '../support/browser/pressButton';
 import { signUp } from '../support/browser/signIn';
 import { seedEssays } from '../support/browser/storage';
 
@@ -33,10 +34,6 @@ const CROWDED_CHART = {
   ),
 };
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function scrollToTopOf(locator: Locator) {
   return locator.evaluate((element) => {
     element.style.scrollMarginTop = '28px';
@@ -57,6 +54,8 @@ test('the Practice tab', async ({ page }) => {
 
   await openPractice(page, Array(32).fill(85));
   await captureScreen(page, 'practice-complete');
+  await pressButton(page, /^Beginner/);
+  await captureScreen(page, 'practice-expanded-level');
 });
 
 test('a task', async ({ page }) => {
@@ -123,7 +122,7 @@ test('source material: lecture', async ({ page }) => {
 });
 
 for (const { name, order, overall, expectedText } of [
-  { name: 'below-pass-mark', order: 1, overall: 44, expectedText: 'A revised version counts too' },
+  { name: 'below-pass-mark', order: 1, overall: 44, expectedText: 'Revisions count too' },
   { name: 'task-unlocked', order: 1, overall: 55, expectedText: 'Task 1 passed!' },
   { name: 'level-complete', order: 16, overall: 68, expectedText: 'Intermediate level complete!' },
 ]) {

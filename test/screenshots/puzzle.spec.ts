@@ -22,6 +22,9 @@ test('an easy puzzle', async ({ page }) => {
   await page.getByRole('button', { name: 'Check' }).click();
   await expect(page.getByText(/^Solved in/)).toBeVisible();
   await captureScreen(page, 'puzzle-solved');
+
+  await page.getByText(/^Your solve rate/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'puzzle-solve-rate');
 });
 
 test('a hard puzzle', async ({ page }) => {

@@ -43,7 +43,7 @@ export function TaskResultCard({ essay }: { essay: AnalysedEssay }): ReactElemen
     <RowCard>
       <ListRow
         title={describePointsToPass(task, attempt.overall)}
-        subtitle={`Task ${task.order} needs ${task.unlockScore}. A revised version counts too.`}
+        subtitle={`Task ${task.order} needs ${task.unlockScore}. Revisions count too.`}
         leading={<IconSquare icon="target" tone="warning" />}
       />
     </RowCard>
@@ -65,7 +65,7 @@ function UnlockCard({ task, attemptId }: { task: Task; attemptId: string }): Rea
         </Text>
         <Text color="textSecondary" align="center">
           {nextTask
-            ? `You reached the pass mark of ${task.unlockScore} and unlocked “${nextTask.title}”`
+            ? `You reached the pass mark of ${task.unlockScore}.\nUnlocked: ${nextTask.title}`
             : `You have passed all ${TASKS.length} tasks. Well done!`}
         </Text>
       </View>
