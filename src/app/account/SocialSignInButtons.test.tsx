@@ -7,11 +7,11 @@ import { launchApp, pressButton } from '../../../test/support/app/renderApp';
 
 // The real button gets its role and label from iOS.
 jest.mock('expo-apple-authentication', () => {
-  const { Button } = require('react-native');
+  const { Pressable } = require('react-native');
   return {
     ...jest.requireActual('expo-apple-authentication'),
     AppleAuthenticationButton: ({ onPress }) => (
-      <Button title="Continue with Apple" onPress={onPress} />
+      <Pressable role="button" aria-label="Continue with Apple" onPress={onPress} />
     ),
   };
 });
@@ -46,7 +46,7 @@ it("gives Firebase Apple's token with the raw nonce", async () => {
   socialAuthProvider.isAppleAvailable = true;
   await openSignIn();
 
-  await pressButton(/Continue with Apple/i);
+  await pressButton('Continue with Apple');
 
   expect(signInWithCredential).toHaveBeenCalledWith(expect.anything(), {
     providerId: 'apple.com',
@@ -60,7 +60,7 @@ it("leaves out Apple's button where Apple sign-in is not available", async () =>
 
   await openSignIn();
 
-  expect(screen.queryByRole('button', { name: /Apple/i })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
 });
 
 it('shows no error when the user cancels', async () => {
