@@ -4,27 +4,28 @@ import type { MistakeCard } from '../domain/mistakes/mistakeCard';
 import { listDueCards } from '../domain/mistakes/schedule';
 import { readEssay } from '../storage/essayRecords';
 import { getUserScope } from '../storage/keys';
-import { deleteMistakeCards, loadMistakeCards } from './mistakes';
+import { discardMistakeCard, loadMistakeCards } from './mistakes';
 
 const MAX_ROUND_LENGTH = 10;
 
-/** The exercises for one round of review. */
+/** The exercises for one round. A card with no readable essay would stay due, so it is discarded. */
 export async function loadDueExercises(userId: string): Promise<Exercise[]> {
   const exercises: Exercise[] = [];
   for (const card of listDueCards(await loadMistakeCards(userId), Date.now())) {
     const exercise = await loadExercise(userId, card);
     if (exercise) exercises.push(exercise);
+    else await discardMistakeCard(userId, card);
     if (exercises.length === MAX_ROUND_LENGTH) break;
   }
   return exercises;
 }
 
-/** Uses the card's newest essay. A missing essay means an interrupted deletion, which this finishes. */
+/** Uses the newest essay that contains the card's mistake. */
 async function loadExercise(userId: string, card: MistakeCard): Promise<Exercise | undefined> {
   for (const essayId of card.essayIds.toReversed()) {
     const essay = await readEssay(getUserScope(userId), essayId);
-    if (essay && isAnalysed(essay)) return createExercise(card, essay);
-    await deleteMistakeCards(userId, essayId);
+    const exercise = essay && isAnalysed(essay) && createExercise(card, essay);
+    if (exercise) return exercise;
   }
   return undefined;
 }

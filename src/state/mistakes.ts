@@ -74,6 +74,13 @@ export function updateMistakeCard(
   );
 }
 
+/** Leaves no record, unlike `isRemoved`, so the same mistake can create the card again. */
+export function discardMistakeCard(userId: string, card: MistakeCard): Promise<void> {
+  return runAndPublishForecast(userId, (scope) =>
+    updateShards(scope, [getShardId(card)], (cards) => cards.filter(({ id }) => id !== card.id)),
+  );
+}
+
 function runAndPublishForecast(
   userId: string,
   operation: (scope: Scope) => Promise<Forecast>,

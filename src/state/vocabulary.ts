@@ -39,12 +39,16 @@ export async function importVocabularyContributions(
   await loadVocabularyTotals(userId);
 }
 
-/** Publishes the cached overview at once, then replaces it if it is stale. */
+/**
+ * Publishes the cached overview at once, then replaces it if it is stale. A loaded overview is not
+ * read again, because every new contribution updates it.
+ */
 export function loadVocabularyOverview(userId: string): Promise<void> {
   return cacheMutex.runExclusive(async () => {
+    if (useVocabularyStore.getState().overview) return;
     const scope = getUserScope(userId);
     const overview = await storedVocabularyOverview.read(scope);
-    useVocabularyStore.setStateFor(userId, (state) => ({ overview: state.overview ?? overview }));
+    useVocabularyStore.setStateFor(userId, { overview });
     const contributionIds = await storedVocabularyContributions.listIds(scope);
     if (overview?.contributionCount === contributionIds.length) return;
     useVocabularyStore.setStateFor(userId, await refreshVocabularyCaches(scope));

@@ -56,7 +56,7 @@ test.describe('the sample account', () => {
 
   test('the word sheet', async ({ page, context }) => {
     await openTab(page, 'Vocabulary');
-    await pressButton(page, /^student, /);
+    await pressButton(page, /^city, /);
     await expect(page.getByText('What we send')).toBeVisible();
     await captureScreen(page, 'word-consent');
     await pressButton(page, 'Not now');
@@ -104,6 +104,21 @@ test('a new account', async ({ page }) => {
   await openTab(page, 'Vocabulary');
   await expect(page.getByText('Grow your word bank')).toBeVisible();
   await captureScreen(page, 'vocabulary-empty');
+  await openTab(page, 'Practice');
+  await pressButton(page, /^My mistakes/);
+  await expect(page.getByText('No mistakes to review')).toBeVisible();
+  await captureScreen(page, 'mistakes-empty');
+
+  const puzzleResult = {
+    id: 'play',
+    puzzleId: 'easy-1',
+    isSolved: true,
+    moveCount: 3,
+    createdAt: 1,
+  };
+  await seedRecords(page, { 'puzzleResult:play': puzzleResult });
+  await pressButton(page, /^See stats/);
+  await captureScreen(page, 'stats-0-points');
 
   await seedEssays(page, [buildAnalysedEssay({ id: 'first' }, { overall: 64 })]);
   await openTab(page, 'Vocabulary');

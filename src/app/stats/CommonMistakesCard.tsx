@@ -4,7 +4,7 @@ import { Chip } from '../../components/ui/Chip';
 import { ListRow } from '../../components/ui/ListRow';
 import { CORRECTION_CATEGORY_LABELS } from '../../domain/correction';
 import type { ScoredSummary } from '../../domain/essaySummary';
-import { listCategoryStats, type CategoryStat, type Trend } from '../../domain/stats/categoryStats';
+import { listCategoryStats, type Trend } from '../../domain/stats/categoryStats';
 import { MistakesRow } from '../mistakes/MistakesRow';
 import { TitledRowCard } from './TitledRowCard';
 
@@ -32,8 +32,8 @@ export function CommonMistakesCard({
       {stats.map((stat) => (
         <ListRow
           key={stat.category}
-          title={CORRECTION_CATEGORY_LABELS[stat.category]}
-          subtitle={describeFrequency(stat)}
+          title={`${CORRECTION_CATEGORY_LABELS[stat.category]} (${stat.mistakeCount.toLocaleString('en-GB')})`}
+          subtitle={formatRate(stat.ratePer100Words)}
           trailing={stat.trend && <Chip {...TREND_CHIPS[stat.trend]} />}
         />
       ))}
@@ -42,8 +42,8 @@ export function CommonMistakesCard({
   );
 }
 
-function describeFrequency({ mistakeCount, ratePer100Words }: CategoryStat): string {
+function formatRate(ratePer100Words: number): string {
   const rate =
     ratePer100Words < MIN_SHOWN_RATE ? `Under ${MIN_SHOWN_RATE}` : ratePer100Words.toFixed(1);
-  return `${rate} per 100 words · ${mistakeCount.toLocaleString('en-GB')}\u00A0in\u00A0all`;
+  return `${rate} per 100 words`;
 }

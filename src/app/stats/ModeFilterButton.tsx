@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,8 @@ import type { ScoredSummary } from '../../domain/essaySummary';
 import { EXAM_FORMATS, EXAM_MODES, type ExamMode } from '../../domain/examModes';
 import { formatCount } from '../../domain/formatCount';
 import { filterByMode } from '../../domain/stats/scoreStats';
+
+const MAX_CHIP_LABEL_LENGTH = 12;
 
 interface ModeFilterButtonProps {
   allSummaries: ScoredSummary[];
@@ -33,7 +36,7 @@ export function ModeFilterButton({
   return (
     <View style={styles.filter}>
       <ChipButton
-        label={getModeLabel(selectedMode)}
+        label={shortenLabel(getModeLabel(selectedMode))}
         accessibilityLabel={`Filter: ${getModeLabel(selectedMode)}`}
         tone={selectedMode ? 'primary' : 'neutral'}
         trailingIcon="chevron-down"
@@ -60,6 +63,11 @@ export function ModeFilterButton({
 
 function getModeLabel(mode: ExamMode | undefined): string {
   return mode ? EXAM_FORMATS[mode].label : 'All modes';
+}
+
+/** `Duolingo English Test` becomes `Duolingo`, which fits beside the screen's title. */
+function shortenLabel(label: string): string {
+  return truncate(label, { length: MAX_CHIP_LABEL_LENGTH, separator: ' ', omission: '' });
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,5 @@
+import ceil from 'lodash/ceil';
+import floor from 'lodash/floor';
 import { useState, type ReactElement } from 'react';
 
 import { LineChart } from '../../components/charts/LineChart';
@@ -96,10 +98,11 @@ function ChangeChip({ change }: { change: number }): ReactElement | null {
   );
 }
 
+/** Rounded outwards to tens, so that a change of a point or two looks small. */
 function getScoreRange(scores: number[]): [number, number] {
   return [
-    Math.max(0, Math.min(...scores) - SCORE_MARGIN),
-    Math.min(100, Math.max(...scores) + SCORE_MARGIN),
+    Math.max(0, floor(Math.min(...scores) - SCORE_MARGIN, -1)),
+    Math.min(100, ceil(Math.max(...scores) + SCORE_MARGIN, -1)),
   ];
 }
 

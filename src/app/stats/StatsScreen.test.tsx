@@ -79,8 +79,8 @@ it('hides the goal line for a mode that the goal does not cover', async () => {
 it('shows each common mistake per 100 words', async () => {
   await renderApp({ route: 'Stats', essays: ESSAYS });
 
-  expect(await screen.findByText('Agreement')).toBeOnTheScreen();
-  expect(screen.getAllByText(/^0.4 per 100 words/)).toHaveLength(2);
+  expect(await screen.findByText('Agreement (2)')).toBeOnTheScreen();
+  expect(screen.getAllByText('0.4 per 100 words')).toHaveLength(2);
 });
 
 it('shows the spelling corrections', async () => {

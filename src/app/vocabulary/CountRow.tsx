@@ -28,7 +28,7 @@ export function CountRow({ label, count, onPress, children }: CountRowProps): Re
         {children}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {formatTimes(count)}
+        {`${count.toLocaleString('en-GB')}×`}
       </Text>
     </>
   );

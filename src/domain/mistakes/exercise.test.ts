@@ -33,6 +33,7 @@ describe('isAnswerCorrect', () => {
     ['other case and spacing', 'Some [people is>people are] kind.', '\uFEFF People\u00A0 ARE '],
     ['the replaced word alone', 'Some [people is>people are] kind.', 'are'],
     ['the whole sentence', 'Some [people is>people are] kind.', 'Some people are kind.'],
+    ['an extra full stop', 'Some [people is>people are] kind.', 'people are. '],
     ['a curly apostrophe', "They [dont>don't] agree.", 'don’t'],
     ['a decomposed accent', 'A [caffe>café] opened.', 'cafe\u0301'],
     ['a corrected capital', 'I speak [english>English].', 'English'],
@@ -47,6 +48,8 @@ describe('isAnswerCorrect', () => {
     ['a list of guesses', 'I arrive [in>on] Monday.', 'at on by'],
     ['a missing capital', 'I speak [english>English].', 'english'],
     ['a missing comma', '[However>However,] it works.', 'However'],
+    ['a last word that should be deleted', 'We [returned back>returned].', 'We returned back.'],
+    ['the unchanged sentence', 'I love [the>] nature.', 'I love the nature.'],
     ['a word that should be deleted', 'I love [the>] nature.', 'the nature'],
   ])('rejects %s', (_title, markedText, typedAnswer) => {
     expect(isAnswerCorrect(buildExercise(markedText), typedAnswer)).toBe(false);

@@ -15,17 +15,21 @@ export function isAnswerCorrect(
   { excerpt, answer }: Pick<Exercise, 'excerpt' | 'answer'>,
   typedAnswer: string,
 ): boolean {
-  const isCaseMistake = normalizePhrase(excerpt.marked) === normalizePhrase(answer);
-  if (isCaseMistake && !keepLetters(typedAnswer).includes(keepLetters(answer))) return false;
-  if (!isCaseMistake && normalizePhrase(typedAnswer) === normalizePhrase(excerpt.marked))
-    return false;
-
-  const typed = splitTokens(typedAnswer);
+  if (repeatsMistake(typedAnswer, excerpt.marked, answer)) return false;
+  // A final full stop is ignored unless the fix itself has one.
+  const typed = splitTokens(answer.includes('.') ? typedAnswer : typedAnswer.replace(/\.\s*$/, ''));
   const fix = splitTokens(answer);
   return (
     isReplacedToken(typed, splitTokens(excerpt.marked), fix) ||
     isFixInContext(typed, splitTokens(excerpt.before), fix, splitTokens(excerpt.after))
   );
+}
+
+function repeatsMistake(typedAnswer: string, original: string, answer: string): boolean {
+  const isCaseMistake = normalizePhrase(original) === normalizePhrase(answer);
+  return isCaseMistake
+    ? !keepLetters(typedAnswer).includes(keepLetters(answer))
+    : normalizePhrase(typedAnswer) === normalizePhrase(original);
 }
 
 function isReplacedToken(typed: string[], original: string[], fix: string[]): boolean {

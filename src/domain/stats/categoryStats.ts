@@ -18,37 +18,45 @@ export interface CategoryStat {
   trend?: Trend;
 }
 
+interface MistakeTally {
+  wordCount: number;
+  countsByCategory: Map<string, number>;
+}
+
 /** The categories with at least one mistake, most frequent first. `summaries` is oldest first. */
 export function listCategoryStats(summaries: ScoredSummary[]): CategoryStat[] {
-  const stats = correctionCategorySchema.options
-    .map((category) => ({ category, mistakeCount: countMistakes(summaries, category) }))
-    .filter(({ mistakeCount }) => mistakeCount > 0)
-    .map((stat) => ({
-      ...stat,
-      ratePer100Words: calculateRate(summaries, stat.category),
-      trend: calculateTrend(summaries, stat.category),
-    }));
-  return orderBy(stats, 'mistakeCount', 'desc');
+  const middleIndex = Math.floor(summaries.length / 2);
+  const older = tallyMistakes(summaries.slice(0, middleIndex));
+  const newer = tallyMistakes(summaries.slice(middleIndex));
+  const hasTrend = summaries.length >= MIN_TREND_ESSAY_COUNT;
+
+  const stats = correctionCategorySchema.options.map((category) => {
+    const olderCount = older.countsByCategory.get(category) ?? 0;
+    const newerCount = newer.countsByCategory.get(category) ?? 0;
+    const mistakeCount = olderCount + newerCount;
+    return {
+      category,
+      mistakeCount,
+      ratePer100Words: (mistakeCount * 100) / (older.wordCount + newer.wordCount),
+      trend: hasTrend
+        ? compareRates(olderCount / older.wordCount, newerCount / newer.wordCount)
+        : undefined,
+    };
+  });
+  return orderBy(stats, 'mistakeCount', 'desc').filter((stat) => stat.mistakeCount > 0);
 }
 
-function calculateTrend(
-  summaries: ScoredSummary[],
-  category: CorrectionCategory,
-): Trend | undefined {
-  if (summaries.length < MIN_TREND_ESSAY_COUNT) return undefined;
-  const middleIndex = Math.floor(summaries.length / 2);
-  const olderRate = calculateRate(summaries.slice(0, middleIndex), category);
-  const newerRate = calculateRate(summaries.slice(middleIndex), category);
+function tallyMistakes(summaries: ScoredSummary[]): MistakeTally {
+  const countsByCategory = new Map<string, number>();
+  for (const { result } of summaries) {
+    for (const [category, count] of Object.entries(result.categoryCounts)) {
+      countsByCategory.set(category, (countsByCategory.get(category) ?? 0) + count);
+    }
+  }
+  return { wordCount: sumBy(summaries, (summary) => summary.wordCount), countsByCategory };
+}
+
+function compareRates(olderRate: number, newerRate: number): Trend {
   if (newerRate > olderRate * MIN_TREND_RATIO) return 'rising';
   return olderRate > newerRate * MIN_TREND_RATIO ? 'falling' : 'steady';
-}
-
-function calculateRate(summaries: ScoredSummary[], category: CorrectionCategory): number {
-  return (
-    (countMistakes(summaries, category) * 100) / sumBy(summaries, (summary) => summary.wordCount)
-  );
-}
-
-function countMistakes(summaries: ScoredSummary[], category: CorrectionCategory): number {
-  return sumBy(summaries, ({ result }) => result.categoryCounts[category] ?? 0);
 }
