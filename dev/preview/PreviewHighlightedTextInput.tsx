@@ -1,11 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, TextInput, View, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 
-import type {
-  HighlightedTextInputProps,
-  StyledSpan,
+import {
+  renderSpans,
+  type HighlightedTextInputProps,
+  type StyledSpan,
 } from '../../src/app/editor/HighlightedTextInput';
+
+const PARAGRAPH_STYLE = { display: 'block', contain: 'layout' };
 
 /** A textarea has no styled ranges, so its text is transparent and the spans are drawn behind it. */
 export function PreviewHighlightedTextInput({
@@ -16,11 +19,11 @@ export function PreviewHighlightedTextInput({
   const transparentText = { color: 'transparent', caretColor: props.cursorColor };
   return (
     <View style={styles.container}>
-      <View aria-hidden>
+      <Text aria-hidden style={style}>
         {splitParagraphs(spans).map((paragraphSpans, index) => (
-          <MemoizedParagraph key={index} spans={paragraphSpans} style={style} />
+          <MemoizedParagraph key={index} spans={paragraphSpans} />
         ))}
-      </View>
+      </Text>
       <TextInput
         {...props}
         value={spans.map(({ text }) => text).join('')}
@@ -41,21 +44,12 @@ function splitParagraphs(spans: StyledSpan[]): StyledSpan[][] {
   return paragraphs;
 }
 
-interface ParagraphProps {
-  spans: StyledSpan[];
-  style: StyleProp<TextStyle>;
-}
-
-function Paragraph({ spans, style }: ParagraphProps): ReactElement {
+function Paragraph({ spans }: { spans: StyledSpan[] }): ReactElement {
   return (
-    <Text style={style}>
-      {spans.map((span, index) => (
-        <Text key={index} style={span.style}>
-          {span.text}
-        </Text>
-      ))}
+    <span style={PARAGRAPH_STYLE}>
+      {renderSpans(spans)}
       {'\n'}
-    </Text>
+    </span>
   );
 }
 

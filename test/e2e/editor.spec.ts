@@ -6,6 +6,7 @@ import {
   openFromHistory,
   writeEssay,
 } from '../support/browser/editor';
+import { denyCamera } from '../support/browser/camera';
 import { expect, test } from '../support/browser/fixtures';
 import { signUp } from '../support/browser/signIn';
 import { readStoredCollection } from '../support/browser/storage';
@@ -53,4 +54,24 @@ test('a paste past the draft limit is refused and the text stays as it was', asy
 
   await expect(page.getByRole('alert')).toContainText('up to 100,000 characters');
   await expect(getEssayInput(page)).toHaveValue(SHORT_ESSAY);
+});
+
+test('a sentence typed just before the gallery opens survives the app being killed', async ({
+  page,
+}) => {
+  await denyCamera(page);
+  await writeEssay(page, { title: 'My library', body: 'I go there every Saturday.' });
+  await page.getByRole('button', { name: 'Camera import' }).click();
+  const galleryOpening = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from gallery' }).click();
+  await galleryOpening;
+
+  // A killed app gets no background event in which to save.
+  await page.evaluate(() => {
+    addEventListener('visibilitychange', (event) => event.stopImmediatePropagation(), true);
+  });
+  await page.reload();
+  await openFromHistory(page, 'My library');
+
+  await expect(getEssayInput(page)).toHaveValue('I go there every Saturday.');
 });

@@ -1,4 +1,11 @@
-import { createContext, createElement, use, type ComponentType, type ReactElement } from 'react';
+import {
+  createContext,
+  createElement,
+  use,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Text, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 export interface StyledSpan {
@@ -14,20 +21,22 @@ export interface HighlightedTextInputProps extends Omit<
   spans: StyledSpan[];
 }
 
+export function renderSpans(spans: StyledSpan[]): ReactNode {
+  return spans.map(({ text, style }, index) =>
+    style ? (
+      <Text key={index} style={style}>
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
 function NativeHighlightedTextInput({ spans, ...props }: HighlightedTextInputProps): ReactElement {
   return (
     <TextInput {...props}>
-      <Text>
-        {spans.map(({ text, style }, index) =>
-          style ? (
-            <Text key={index} style={style}>
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
-        )}
-      </Text>
+      <Text>{renderSpans(spans)}</Text>
     </TextInput>
   );
 }

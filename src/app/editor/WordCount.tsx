@@ -6,6 +6,7 @@ import { Text } from '../../components/ui/Text';
 import { EXAM_FORMATS, formatWordRange } from '../../domain/examModes';
 import { MAX_ESSAY_WORDS, MIN_ESSAY_WORDS } from '../../domain/limits';
 import { useDraftTask, useEditorState } from './EditorContext';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export function WordCount({ isCompact }: { isCompact: boolean }): ReactElement {
   const task = useDraftTask();
@@ -13,15 +14,17 @@ export function WordCount({ isCompact }: { isCompact: boolean }): ReactElement {
   const wordCount = useEditorState(({ draft }) => draft.wordCount);
   const range = task ?? EXAM_FORMATS[mode].wordRange;
   const isOverRange = wordCount > (range?.maxWords ?? MAX_ESSAY_WORDS);
+  const hasRoomForUnit = !useIsNarrowScreen() || !isCompact;
   const unit = wordCount === 1 ? 'word' : 'words';
+  const suffix = range && !isCompact ? ` of ${formatWordRange(range)}` : ` ${unit}`;
 
   return (
     <View style={styles.count}>
       <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : undefined}>
         <Text variant="chip" color={isOverRange ? 'warning' : 'text'}>
           {wordCount.toLocaleString('en-GB')}
-        </Text>{' '}
-        {range && !isCompact ? `of ${formatWordRange(range)}` : unit}
+        </Text>
+        {hasRoomForUnit && suffix}
       </Text>
       <ProgressBar
         fraction={Math.min(1, wordCount / (range?.minWords ?? MIN_ESSAY_WORDS))}

@@ -14,18 +14,27 @@ export interface TextChange {
 
 export function compareTexts(previousText: string, text: string): TextChange {
   const maxLength = Math.min(previousText.length, text.length);
-  let prefixLength = 0;
-  while (prefixLength < maxLength && previousText[prefixLength] === text[prefixLength]) {
-    prefixLength += 1;
-  }
-  let suffixLength = 0;
-  while (
-    suffixLength < maxLength &&
-    previousText.at(-1 - suffixLength) === text.at(-1 - suffixLength)
-  ) {
-    suffixLength += 1;
-  }
+  const prefixLength = findSharedLength(
+    maxLength,
+    (length) => previousText.slice(0, length) === text.slice(0, length),
+  );
+  const suffixLength = findSharedLength(
+    maxLength,
+    (length) => previousText.slice(-length) === text.slice(-length),
+  );
   return { previousText, text, prefixLength, suffixLength };
+}
+
+/** A binary search: without a JIT, a few native comparisons beat a loop over every character. */
+function findSharedLength(maxLength: number, isShared: (length: number) => boolean): number {
+  let lowerBound = 0;
+  let upperBound = maxLength;
+  while (lowerBound < upperBound) {
+    const length = Math.ceil((lowerBound + upperBound) / 2);
+    if (isShared(length)) lowerBound = length;
+    else upperBound = length - 1;
+  }
+  return lowerBound;
 }
 
 export function replaceRange(
