@@ -5,7 +5,7 @@ import { serveBuiltPreview } from './stack/preview';
 import { runCommand, runScript } from './stack/processes';
 
 const DEFAULT_SUITES = ['unit', 'server', 'e2e'];
-const BROWSER_SUITES = ['e2e', 'screenshots'];
+const BROWSER_SUITES = ['e2e', 'screenshots', 'bench'];
 const JEST_PROJECTS = new Map([
   ['unit', ['node', 'ios', 'android']],
   ['server', ['server']],
