@@ -26,7 +26,7 @@ export function GoalOfferCard(): ReactElement | null {
     <RowCard>
       <ListRow
         title="Preparing for an exam?"
-        subtitle="Set a goal and see how close each essay gets."
+        subtitle="See how close each essay gets."
         leading={<IconSquare icon="flag" tone="info" />}
       />
       <View style={styles.actions}>

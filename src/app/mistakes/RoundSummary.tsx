@@ -51,7 +51,7 @@ export function RoundSummary({ outcomes, onStartRound }: RoundSummaryProps): Rea
       icon="repeat"
       tone="info"
       title="No mistakes to review"
-      message="Each correction in your feedback becomes a card here, so you can practise it for free."
+      message="Mistakes from your essays become cards here, so you can practise them for free."
       action={{ label: 'Write an essay', onPress: () => navigation.replace('Editor') }}
     />
   );

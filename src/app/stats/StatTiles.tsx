@@ -65,5 +65,5 @@ function StatTile({ label, figure, accessibilityLabel }: StatTileProps): ReactEl
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tile: { flexGrow: 1, gap: 0, paddingRight: 4 },
+  tile: { flexGrow: 1, gap: 0, paddingLeft: 14, paddingRight: 4 },
 });
