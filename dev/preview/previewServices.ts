@@ -12,5 +12,7 @@ export const previewServices: DeviceServices = {
   openSystemSettings: async () =>
     alert('In the browser, allow the camera from the icon in the address bar.'),
   pdfExporter: browserPdfExporter,
+  // The browser has no native views, and react-native-web has no Appearance.setColorScheme.
+  setNativeAppearance: noop,
   textRecognizer: tesseractTextRecognizer,
 };

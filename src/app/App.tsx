@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider, useIsDark } from '../components/ui/ThemeProvider';
+import { getServices } from '../services/services';
 import { useDeviceStore } from '../state/device';
 import { startLifecycle } from '../state/lifecycle';
 import { useSessionStore } from '../state/session';
@@ -28,6 +29,7 @@ export function App({ initialNavigationState, children }: AppProps): ReactElemen
   const isSessionLoading = useSessionStore((session) => session.status === 'loading');
 
   useEffect(() => startLifecycle(), []);
+  useEffect(() => getServices().setNativeAppearance(appearance), [appearance]);
   useEffect(() => {
     if (areFontsReady && !isSessionLoading) hideSplashScreen();
   }, [areFontsReady, isSessionLoading]);

@@ -6,10 +6,11 @@ const SHARED_COLORS = {
   /** Text on an `onGradient` fill. */
   brand: '#007a52',
   gradientShade: 'rgba(0, 0, 0, 0.18)',
-  gradientHighlight: 'rgba(255, 255, 255, 0.08)',
   cameraScrim: 'rgba(0, 0, 0, 0.66)',
   gradientOutline: 'rgba(255, 255, 255, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  /** The highlight behind selected text. */
+  selection: 'rgba(0, 182, 121, 0.35)',
   black: '#000000',
   transparent: 'transparent',
 };

@@ -18,7 +18,10 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
   essay: { fontFamily: FONTS.serif, fontSize: 18, lineHeight: 29 },
+  sentence: { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 25 },
 };
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
+/** Like the system's own bars, the header and the tab bar grow less, to leave room for content. */
+export const MAX_BAR_FONT_SCALE = 1.2;

@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
+import { setNativeAppearance } from './nativeAppearance';
 import { phoneFileTransfer } from './phoneFileTransfer';
 import { phonePdfExporter } from './phonePdfExporter';
 import { deleteCachedPhotos } from './photos';
@@ -11,5 +12,6 @@ export const phoneServices: DeviceServices = {
   fileTransfer: phoneFileTransfer,
   openSystemSettings: () => Linking.openSettings(),
   pdfExporter: phonePdfExporter,
+  setNativeAppearance,
   textRecognizer: mlKitTextRecognizer,
 };

@@ -1,3 +1,4 @@
+import type { Appearance } from '../domain/preferences';
 import type { BillingClient } from './billingClient';
 import type { FileTransfer } from './fileTransfer';
 import type { PdfExporter } from './pdfExporter';
@@ -10,6 +11,7 @@ export interface DeviceServices {
   fileTransfer: FileTransfer;
   openSystemSettings: () => Promise<void>;
   pdfExporter: PdfExporter;
+  setNativeAppearance: (appearance: Appearance) => void;
   textRecognizer: TextRecognizer;
 }
 

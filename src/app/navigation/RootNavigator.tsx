@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useColors, useIsDark } from '../../components/ui/ThemeProvider';
 import { UserIdContext } from '../../hooks/useUserId';
 import { useSessionStore } from '../../state/session';
+import { DeleteAccountDialog } from '../account/DeleteAccountDialog';
 import { StartupScreen } from '../StartupScreen';
 import { AccountNavigator, GuestNavigator } from './StackNavigators';
 
@@ -24,6 +25,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       <NavigationContainer theme={theme} initialState={initialState}>
         {userId ? <AccountNavigator /> : <GuestNavigator />}
       </NavigationContainer>
+      <DeleteAccountDialog />
     </UserIdContext>
   );
 }

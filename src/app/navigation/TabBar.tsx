@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/ThemeProvider';
 import { Touchable } from '../../components/ui/Touchable';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 
 const TAB_ICONS: Record<string, IconName> = {
   Home: 'home',
@@ -33,6 +34,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
@@ -42,6 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.label}
             >
               {name}

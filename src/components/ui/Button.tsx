@@ -23,7 +23,7 @@ type ButtonVariant =
 const VARIANTS: Record<ButtonVariant, { fill: ColorName; label: ColorName; border?: ColorName }> = {
   primary: { fill: 'primary', label: 'onPrimary' },
   secondary: { fill: 'primaryTint', label: 'primary' },
-  neutral: { fill: 'surfaceMuted', label: 'textSecondary' },
+  neutral: { fill: 'surfaceMuted', label: 'text' },
   text: { fill: 'transparent', label: 'primary' },
   danger: { fill: 'danger', label: 'surface' },
   dangerOutline: { fill: 'transparent', label: 'danger', border: 'danger' },

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Keyframe } from 'react-native-reanimated';
 
 import { GAP, GUTTER, RADII } from '../../constants/layout';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useColors } from './ThemeProvider';
 
@@ -42,19 +43,17 @@ export function Dialog({
     if (!action?.isLoading) onClose();
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={closeUnlessLoading}
-    >
+    <Overlay label={title} onClose={closeUnlessLoading}>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <Animated.View
           entering={SCALE_IN}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text variant="title" role="heading">
               {title}
             </Text>
@@ -79,13 +78,19 @@ export function Dialog({
           </ScrollView>
         </Animated.View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER },
-  dialog: { width: '100%', maxWidth: 340, maxHeight: '92%', borderRadius: RADII.sheet },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    maxHeight: '88%',
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+  },
   content: { gap: GAP, padding: GUTTER },
   actions: { gap: 8, marginTop: 4 },
 });

@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '../../constants/colors';
 import { GAP, GUTTER, MIN_TARGET_SIZE, RADII } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { IconButton } from './IconButton';
 import { LightStatusBar } from './LightStatusBar';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { useColors } from './ThemeProvider';
 
 const OVERLAP_HEIGHT = 60;
@@ -32,41 +33,43 @@ export function Header({
 }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { marginTop: insets.top + 8 }]}>
-      {onBack && (
-        <IconButton
-          icon="chevron-left"
-          label="Back"
-          color={color}
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
-      {leading}
-      <View style={styles.title}>
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant={onBack ? 'heading' : 'title'}
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View style={[styles.bar, { marginTop: insets.top + 8 }]}>
+        {onBack && (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
             color={color}
-            numberOfLines={onBack ? 1 : 2}
-          >
-            {title}
-          </Text>
+            onPress={onBack}
+            style={styles.back}
+          />
         )}
-        {subtitle !== undefined && (
-          <Text variant="caption" color={color}>
-            {subtitle}
-          </Text>
-        )}
+        {leading}
+        <View style={styles.title}>
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant={onBack ? 'heading' : 'title'}
+              color={color}
+              numberOfLines={onBack ? 1 : 2}
+            >
+              {title}
+            </Text>
+          )}
+          {subtitle !== undefined && (
+            <Text variant="caption" color={color}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
-interface GradientHeaderProps extends Omit<HeaderProps, 'color'> {
-  /** Extends the gradient behind the top of the screen's first card. */
+interface GradientHeaderProps extends Omit<HeaderProps, 'color' | 'leading'> {
+  /** Extends the gradient behind the content, which scrolls over it and so must be only cards. */
   isOverlapped?: boolean;
   children?: ReactNode;
 }

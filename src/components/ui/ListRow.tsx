@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors } from './ThemeProvider';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const DIVIDER_WIDTH = 1;
 
@@ -33,13 +34,18 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const colors = useColors();
-  const rowStyle = [styles.row, { borderTopColor: colors.border }];
+  const isLargeText = useIsLargeText();
+  const rowStyle = [
+    styles.row,
+    isLargeText && styles.wrappingRow,
+    { borderTopColor: colors.border },
+  ];
   const isOption = isSelected !== undefined;
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={3}>
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
+        <Text variant="label" numberOfLines={isLargeText ? 6 : 3}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -98,6 +104,9 @@ const styles = StyleSheet.create({
     borderTopWidth: DIVIDER_WIDTH,
   },
   texts: { flex: 1, gap: 1 },
+  // A wide `trailing` element moves to a line of its own, so that the title's words stay whole.
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  wideTexts: { minWidth: '60%' },
   clip: { overflow: 'hidden' },
   rows: { marginTop: -DIVIDER_WIDTH },
   card: { paddingVertical: 4 },

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TONES, type Tone } from '../../constants/colors';
 import { GAP, MIN_TARGET_SIZE, RADII } from '../../constants/layout';
@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColors } from './ThemeProvider';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -24,9 +25,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, tint } = TONES[tone];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }]}>
       <Icon name={icon} size={18} color={foreground} />

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, GUTTER, RADII } from '../../constants/layout';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useColors } from './ThemeProvider';
 
@@ -15,26 +17,23 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * Open for as long as it is rendered, and as tall as its content. The Modal gives it Android's back
- * button and keeps screen readers inside it. iOS shows one sibling Modal at a time.
- */
+/** Open for as long as it is rendered, and as tall as its content. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useEffect(() => Keyboard.dismiss(), []);
+  // The index runs from -1 (closed) to 0 (open).
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+    <Overlay label={title} onClose={onClose}>
+      <GestureHandlerRootView>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+        />
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
         <BottomSheet
           enablePanDownToClose
+          animatedIndex={animatedIndex}
           // By default the sheet is one "adjustable" element, which hides its content from VoiceOver.
           accessible={false}
           accessibilityRole={null}
@@ -58,7 +57,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

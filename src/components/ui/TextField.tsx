@@ -13,6 +13,7 @@ import { RADII } from '../../constants/layout';
 import { FONTS, MAX_FONT_SCALE } from '../../constants/typography';
 import { Icon, type IconName } from './Icon';
 import { useColors } from './ThemeProvider';
+import { useInputColors } from './useInputColors';
 
 interface TextFieldProps extends TextInputProps {
   /** The accessible name. */
@@ -34,14 +35,14 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const inputColors = useInputColors();
   return (
     <View style={[styles.field, { backgroundColor: colors[fill] }, containerStyle]}>
       {icon && <Icon name={icon} size={18} color="textSecondary" />}
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...inputColors}
         style={[styles.input, { color: colors.text }, style]}
         {...props}
       />

@@ -3,6 +3,8 @@ import { act, renderAsync, screen, userEvent } from '@testing-library/react-nati
 
 import { App } from '../../../src/app/App';
 import type { StackParamList, TabParamList } from '../../../src/app/navigation/routes';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/components/ui/DoubleTapGuard';
+import { setNativeAppearance } from '../../../src/services/nativeAppearance';
 import { provideServices, type Services } from '../../../src/services/services';
 import { createFakeBillingClient } from '../../fakes/fakeBillingClient';
 import { createFakeSocialAuthProvider } from '../../fakes/fakeSocialAuthProvider';
@@ -27,6 +29,7 @@ export async function launchApp({ tab, route, params, services }: LaunchOptions 
     billingClient: createFakeBillingClient(),
     socialAuthProvider: createFakeSocialAuthProvider(),
     deleteCachedPhotos: () => {},
+    setNativeAppearance,
     ...services,
   } as Services);
   const tabsRoute = { name: 'Tabs', params: { screen: tab ?? 'Home' } };
@@ -42,6 +45,13 @@ export async function renderApp(options: AccountOptions & LaunchOptions = {}) {
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Presses a button inside a DoubleTapGuard, once the guard accepts touches. */
+export async function pressGuardedButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
+  await userEvent.press(button);
 }
 
 export async function setIsOnline(isConnected: boolean) {
