@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 
-import { pressButton, renderApp } from '../../../test/support/app/renderApp';
+import { describeOnAndroid, pressAndroidBack } from '../../../test/support/app/android';
+import { pressButton, pressGuardedButton, renderApp } from '../../../test/support/app/renderApp';
 import { pickPhotos, preparePhoto, recoverPickedPhotos } from '../../services/photos';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn(), CameraView: () => null }));
@@ -17,9 +18,9 @@ const services = {
   },
 };
 
-function openCamera({ status = 'denied', remainingLength = 1000 } = {}) {
+function openCamera({ status = 'denied', canAskAgain = true, remainingLength = 1000 } = {}) {
   useCameraPermissions.mockReturnValue([
-    { status, granted: status === 'granted' },
+    { status, canAskAgain, granted: status === 'granted' },
     requestPermission,
     jest.fn(),
   ]);
@@ -33,17 +34,26 @@ async function choosePhotos(uris, options) {
 }
 
 beforeEach(() => {
+  requestPermission.mockClear();
   services.deleteCachedPhotos.mockClear();
   recoverPickedPhotos.mockResolvedValue([]);
   preparePhoto.mockImplementation(async (uri) => ({ uri, width: 600, height: 800 }));
 });
 
-it('asks for the permission after explaining it', async () => {
-  await openCamera({ status: 'undetermined' });
+it.each(['undetermined', 'denied'])('requests a permission that is %s', async (status) => {
+  await openCamera({ status });
 
   await pressButton('Use the camera');
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('offers no request that the phone would ignore', async () => {
+  await openCamera({ canAskAgain: false });
+
+  await screen.findByRole('heading', { name: 'The camera is off' });
+
+  expect(screen.queryByRole('button', { name: 'Use the camera' })).not.toBeOnTheScreen();
 });
 
 it('opens the phone’s Settings when the permission is denied', async () => {
@@ -68,7 +78,7 @@ it('recovers the photos chosen while the activity was destroyed', async () => {
   expect(await screen.findByRole('button', { name: 'Done (1)' })).toBeOnTheScreen();
 });
 
-it('offers no Add while a page is unseen', async () => {
+it('offers no Add while a page is unreviewed', async () => {
   await choosePhotos(['Cars are', 'useful.']);
 
   await screen.findByRole('button', { name: 'Check page 2' });
@@ -76,11 +86,20 @@ it('offers no Add while a page is unseen', async () => {
   expect(screen.queryByRole('button', { name: 'Add to essay' })).toBeNull();
 });
 
+it('adds nothing on the second tap of a double tap on Check page', async () => {
+  await choosePhotos(['Cars are', 'useful.']);
+  await pressGuardedButton('Check page 2');
+
+  await pressButton('Add to essay');
+
+  expect(screen.getByLabelText('Scanned text')).toHaveTextContent('useful.');
+});
+
 it('adds several pages in order', async () => {
   await choosePhotos(['Cars are', 'useful.']);
 
-  await pressButton('Check page 2');
-  await pressButton('Add to essay');
+  await pressGuardedButton('Check page 2');
+  await pressGuardedButton('Add to essay');
 
   expect(await screen.findByLabelText('Essay')).toHaveTextContent('Cars are useful.');
 });
@@ -89,7 +108,7 @@ it('gives the essay only the corrected text', async () => {
   await choosePhotos(['Modem cities grovv.']);
 
   await userEvent.paste(await screen.findByLabelText('Scanned text'), 'Modern cities grow.');
-  await pressButton('Add to essay');
+  await pressGuardedButton('Add to essay');
 
   expect(await screen.findByLabelText('Essay')).toHaveTextContent('Modern cities grow.');
 });
@@ -97,7 +116,7 @@ it('gives the essay only the corrected text', async () => {
 it('deletes the photos after the import', async () => {
   await choosePhotos(['Cities grow.']);
 
-  await pressButton('Add to essay');
+  await pressGuardedButton('Add to essay');
 
   await waitFor(() => expect(services.deleteCachedPhotos).toHaveBeenCalledTimes(1));
 });
@@ -127,6 +146,25 @@ it('asks before leaving discards the scan', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Discard this scan?' })).toBeOnTheScreen();
+});
+
+describeOnAndroid('the back action', () => {
+  it.each(['Retake', 'Add page'])('returns from %s to the review', async (buttonName) => {
+    await choosePhotos(['Cities grow.']);
+    await pressButton(buttonName);
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText('Scanned text')).toHaveTextContent('Cities grow.');
+  });
+
+  it('asks before it discards the scan', async () => {
+    await choosePhotos(['Cities grow.']);
+
+    await pressAndroidBack();
+
+    expect(screen.getByRole('heading', { name: 'Discard this scan?' })).toBeOnTheScreen();
+  });
 });
 
 it.each([

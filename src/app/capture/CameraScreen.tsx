@@ -37,7 +37,10 @@ export function CameraScreen(props: ScreenProps<'Camera'>): ReactElement {
           action={{
             label: 'Discard',
             isDestructive: true,
-            onPress: () => navigation.dispatch(blockedAction),
+            onPress: () => {
+              setBlockedAction(undefined);
+              navigation.dispatch(blockedAction);
+            },
           }}
           closeLabel="Keep checking"
           onClose={() => setBlockedAction(undefined)}

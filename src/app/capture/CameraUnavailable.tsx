@@ -34,16 +34,19 @@ const EXPLANATIONS: Record<UnavailableCause, ComponentProps<typeof EmptyState>> 
 
 interface CameraUnavailableProps {
   cause: UnavailableCause;
+  /** Android can ask again after one refusal, and after an "Only this time" grant has expired. */
+  canRequestPermission: boolean;
   notice: ReactNode;
-  onAllow: () => void;
+  onRequestPermission: () => void;
   onOpenGallery: () => void;
   onBack: () => void;
 }
 
 export function CameraUnavailable({
   cause,
+  canRequestPermission,
   notice,
-  onAllow,
+  onRequestPermission,
   onOpenGallery,
   onBack,
 }: CameraUnavailableProps): ReactElement {
@@ -52,13 +55,14 @@ export function CameraUnavailable({
       header={<Header title="Camera import" onBack={onBack} />}
       footer={
         <Footer>
-          {cause === 'not-asked' && (
-            <Button label="Use the camera" icon="camera" onPress={onAllow} />
+          {canRequestPermission && (
+            <Button label="Use the camera" icon="camera" onPress={onRequestPermission} />
           )}
           {cause === 'denied' && (
             <Button
               label="Open Settings"
               icon="settings"
+              variant={canRequestPermission ? 'secondary' : 'primary'}
               onPress={() => runInBackground(getServices().openSystemSettings())}
             />
           )}

@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { MAX_SCAN_PAGES } from '../../domain/limits';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { pickPhotos } from '../../services/photos';
+import { useAndroidBackHandler } from '../navigation/useAndroidBackHandler';
 import { CameraUnavailable, type UnavailableCause } from './CameraUnavailable';
 import { useCameraAccess } from './useCameraAccess';
 import { Viewfinder } from './Viewfinder';
@@ -36,6 +37,7 @@ export function PhotoStep({
   const { permission, requestPermission } = useCameraAccess();
   const [hasStartFailed, setHasStartFailed] = useState(false);
   const [isOverLimit, setIsOverLimit] = useState(false);
+  useAndroidBackHandler(onClose);
 
   const gallery = useAsyncAction(async () => {
     const uris = maxPhotoCount > 0 ? await pickPhotos(maxPhotoCount) : [];
@@ -67,8 +69,9 @@ export function PhotoStep({
     return (
       <CameraUnavailable
         cause={CAUSES[permission.status]}
+        canRequestPermission={!permission.granted && permission.canAskAgain}
         notice={notice}
-        onAllow={requestPermission}
+        onRequestPermission={requestPermission}
         onOpenGallery={gallery.run}
         onBack={onClose}
       />

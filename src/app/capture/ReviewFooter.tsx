@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { Footer } from '../../components/ui/Footer';
 import { Notice } from '../../components/ui/Notice';
 import { loadDictionary } from '../../content/dictionary';
@@ -15,7 +16,7 @@ interface ReviewFooterProps {
   onAdd: (text: string) => void;
 }
 
-/** Leads through each unseen page before it offers to add the text. */
+/** Offers each unreviewed page before it offers to add the text. */
 export function ReviewFooter({
   pageIndex,
   remainingLength,
@@ -27,10 +28,12 @@ export function ReviewFooter({
   if (unreviewedIndex !== -1) {
     return (
       <Footer>
-        <Button
-          label={`Check page ${unreviewedIndex + 1}`}
-          onPress={() => onSelectPage(unreviewedIndex)}
-        />
+        <DoubleTapGuard resetKey={pageIndex}>
+          <Button
+            label={`Check page ${unreviewedIndex + 1}`}
+            onPress={() => onSelectPage(unreviewedIndex)}
+          />
+        </DoubleTapGuard>
       </Footer>
     );
   }
@@ -48,7 +51,14 @@ export function ReviewFooter({
           message={`This text is ${formatCount(excessLength, 'character')} too long for your essay.`}
         />
       )}
-      <Button label="Add to essay" icon="check" isDisabled={!canAdd} onPress={() => onAdd(text)} />
+      <DoubleTapGuard resetKey={pageIndex}>
+        <Button
+          label="Add to essay"
+          icon="check"
+          isDisabled={!canAdd}
+          onPress={() => onAdd(text)}
+        />
+      </DoubleTapGuard>
     </Footer>
   );
 }

@@ -70,13 +70,14 @@ export function ReviewStep({
       <View key={page.id} style={styles.fill}>
         <View style={[styles.inset, styles.photo]}>
           <PagePhoto photo={page.photo} />
-          {!isKeyboardVisible && <PageActions page={page} onRetake={onRetake} />}
         </View>
         <KeyboardAwareScrollView
           bottomOffset={FOOTER_CLEARANCE}
           keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.inset, styles.result]}
         >
+          <PageActions page={page} onRetake={onRetake} />
           <PageResult page={page} />
         </KeyboardAwareScrollView>
       </View>
@@ -88,6 +89,6 @@ export function ReviewStep({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   inset: { paddingHorizontal: GUTTER },
-  photo: { gap: 4, paddingVertical: 4 },
-  result: { flexGrow: 1, gap: GAP, paddingBottom: GUTTER },
+  photo: { paddingVertical: 4 },
+  result: { flexGrow: 1, gap: 8, paddingBottom: GUTTER },
 });

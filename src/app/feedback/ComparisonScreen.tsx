@@ -7,12 +7,12 @@ import { Screen } from '../../components/ui/Screen';
 import { isAnalysed } from '../../domain/essay';
 import { useEssay } from '../../hooks/useEssay';
 import type { ScreenProps } from '../navigation/routes';
+import { UnavailableEssayView } from '../shared/UnavailableEssayView';
+import { EssayDiff } from './comparison/EssayDiff';
+import { FixedCorrectionsCard } from './comparison/FixedCorrectionsCard';
+import { ScoreChangeCard } from './comparison/ScoreChangeCard';
+import { useEarlierVersion } from './comparison/useEarlierVersion';
 import { EssayActionsFooter } from './EssayActionsFooter';
-import { EssayDiff } from './EssayDiff';
-import { FixedCorrectionsCard } from './FixedCorrectionsCard';
-import { ScoreChangeCard } from './ScoreChangeCard';
-import { UnavailableEssayView } from './UnavailableEssayView';
-import { useEarlierVersion } from './useEarlierVersion';
 
 export function ComparisonScreen({ navigation, route }: ScreenProps<'Comparison'>): ReactElement {
   const { essay: later, isLoading: isLaterLoading } = useEssay(route.params.essayId);

@@ -1,27 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Footer } from '../../components/ui/Footer';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { ButtonRow } from './ButtonRow';
 
 export function EssayActionsFooter({ essayId }: { essayId: string }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Footer>
-      <ButtonRow>
-        <Button
-          label="Ask tutor"
-          icon="message-circle"
-          variant="secondary"
-          onPress={() => navigation.navigate('Tutor', { essayId })}
-        />
-        <Button
-          label="Revise"
-          icon="edit-3"
-          onPress={() => navigation.navigate('Editor', { parentEssayId: essayId })}
-        />
-      </ButtonRow>
+      <ButtonRow
+        secondary={{
+          label: 'Ask tutor',
+          icon: 'message-circle',
+          onPress: () => navigation.navigate('Tutor', { essayId }),
+        }}
+        primary={{
+          label: 'Revise',
+          icon: 'edit-3',
+          onPress: () => navigation.navigate('Editor', { parentEssayId: essayId }),
+        }}
+      />
     </Footer>
   );
 }

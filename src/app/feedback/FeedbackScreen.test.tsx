@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { rejectWith, stubCallable } from '../../../test/fakes/fakeFirebase';
 import { ARABIC_EXPLANATION, buildMarkedEssay } from '../../../test/fixtures/markedEssays';
 import { buildEssay } from '../../../test/fixtures/records';
+import { describeOnAndroid, pressAndroidBack } from '../../../test/support/app/android';
 import { pressButton, renderApp, setIsOnline } from '../../../test/support/app/renderApp';
 
 const RETRY_LABEL = 'Retry · 1 credit';
@@ -88,7 +89,7 @@ describe('after a failure', () => {
     expect(analyseEssay).not.toHaveBeenCalled();
   });
 
-  it('offers credits in place of a retry when the balance is short', async () => {
+  it('offers credits in place of a retry when the balance is insufficient', async () => {
     await renderFailed('insufficient-credits', { profile: { balanceTenths: 8 } });
 
     expect(await screen.findByRole('button', { name: 'Get credits' })).toBeOnTheScreen();
@@ -138,6 +139,20 @@ describe('Overview', () => {
     await renderFeedback(buildMarkedEssay({ timer }));
 
     expect(await screen.findByText('32 of 40 min')).toBeOnTheScreen();
+  });
+
+  it('names the version of a revision', async () => {
+    await renderFeedback(buildMarkedEssay({ version: 6 }));
+
+    expect(await screen.findByText('Version 6')).toBeOnTheScreen();
+  });
+
+  it('omits the Strengths section when the list is empty', async () => {
+    await renderFeedback(buildMarkedEssay({}, { strengths: [] }));
+
+    await screen.findByRole('heading', { name: 'Weaknesses' });
+
+    expect(screen.queryByRole('heading', { name: 'Strengths' })).not.toBeOnTheScreen();
   });
 
   it('sets an Arabic comment from right to left', async () => {
@@ -205,6 +220,25 @@ describe('corrections', () => {
 
     expect(screen.getByRole('tab', { name: 'Essay' })).toBeSelected();
     expect(screen.getByText('4 of 6')).toBeOnTheScreen();
+  });
+
+  describeOnAndroid('the back action', () => {
+    it('closes the panel and stays on the screen', async () => {
+      await openMark('Grammar: are');
+
+      await pressAndroidBack();
+
+      expect(screen.getByRole('button', { name: 'Revise' })).toBeOnTheScreen();
+    });
+
+    it('returns from the tutor to the open panel', async () => {
+      await openMark('Grammar: are');
+      await pressButton('Ask why');
+
+      await pressAndroidBack();
+
+      expect(screen.getByRole('button', { name: 'Close correction' })).toBeOnTheScreen();
+    });
   });
 
   it('says when there are none', async () => {

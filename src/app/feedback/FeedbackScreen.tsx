@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { isAnalysed } from '../../domain/essay';
 import { useEssay } from '../../hooks/useEssay';
 import type { ScreenProps } from '../navigation/routes';
-import { AnalysingView } from './AnalysingView';
-import { FailedView } from './FailedView';
+import { UnavailableEssayView } from '../shared/UnavailableEssayView';
+import { useOutcomeAnnouncement } from '../shared/useOutcomeAnnouncement';
 import { ResultView } from './ResultView';
-import { UnavailableEssayView } from './UnavailableEssayView';
-import { useOutcomeAnnouncement } from './useOutcomeAnnouncement';
+import { AnalysingView } from './status/AnalysingView';
+import { FailedView } from './status/FailedView';
 
 export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement {
   const { essay, isLoading } = useEssay(route.params.essayId);

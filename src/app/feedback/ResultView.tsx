@@ -8,13 +8,13 @@ import type { Correction } from '../../domain/correction';
 import { getDisplayTitle, type AnalysedEssay } from '../../domain/essay';
 import { buildWhyQuestion } from '../../domain/tutor/suggestedQuestions';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { CorrectionPanel } from './CorrectionPanel';
-import { CorrectionsTab } from './CorrectionsTab';
+import { CorrectionPanel } from './corrections/CorrectionPanel';
+import { CorrectionsTab } from './corrections/CorrectionsTab';
+import { EssayTab } from './corrections/EssayTab';
+import { useCorrectionSelection } from './corrections/useCorrectionSelection';
 import { EssayActionsFooter } from './EssayActionsFooter';
-import { EssayTab } from './EssayTab';
 import { ExportPdfButton } from './ExportPdfButton';
-import { OverviewTab } from './OverviewTab';
-import { useCorrectionSelection } from './useCorrectionSelection';
+import { OverviewTab } from './overview/OverviewTab';
 
 const TABS = [
   { value: 'overview', label: 'Overview' },
@@ -46,6 +46,7 @@ export function ResultView({ essay }: { essay: AnalysedEssay }): ReactElement {
       header={
         <GradientHeader
           title={getDisplayTitle(essay)}
+          subtitle={essay.version > 1 ? `Version ${essay.version}` : undefined}
           onBack={navigation.goBack}
           trailing={<ExportPdfButton essay={essay} />}
         >

@@ -12,7 +12,7 @@ import { GUTTER } from '../../constants/layout';
 import { getDisplayTitle, type AnalysedEssay } from '../../domain/essay';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
-/** Gives its room to the messages while the keyboard is open. */
+/** Hidden while the keyboard is open, so that more messages fit. */
 export function AttachedEssayCard({ essay }: { essay: AnalysedEssay }): ReactElement | null {
   const navigation = useAppNavigation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);

@@ -13,7 +13,7 @@ import { CHAT_COST_TENTHS, formatCredits } from '../../domain/credits';
 import { formatCount } from '../../domain/formatCount';
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../domain/limits';
 import type { StarterQuestion } from '../../domain/tutor/suggestedQuestions';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { InsufficientCreditsNotice } from '../shared/InsufficientCreditsNotice';
 import { OfflineNotice } from '../shared/OfflineNotice';
 import { useChatDraft } from './useChatDraft';
 import type { MessageSender } from './useMessageSender';
@@ -35,7 +35,6 @@ export function Composer({
   sender,
   starterQuestions,
 }: ComposerProps): ReactElement {
-  const navigation = useAppNavigation();
   const draft = useChatDraft(threadId, suggestedText);
   const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_FRACTION;
   const messageLength = draft.text.trim().length;
@@ -44,13 +43,8 @@ export function Composer({
   return (
     <Footer style={areStartersVisible ? styles.footerWithStarters : styles.footer}>
       <OfflineNotice detail="Connect to ask the tutor." />
-      {sender.isBalanceShort && (
-        <Notice
-          tone="warning"
-          icon="zap"
-          message={`You need ${COST_LABEL} to send a message.`}
-          action={{ label: 'Get credits', onPress: () => navigation.navigate('Store') }}
-        />
+      {sender.isBalanceInsufficient && (
+        <InsufficientCreditsNotice costTenths={CHAT_COST_TENTHS} purpose="send a message" />
       )}
       {areStartersVisible && (
         <ChipRow>

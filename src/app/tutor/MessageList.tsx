@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { GAP, GUTTER } from '../../constants/layout';
 import type { ChatMessage } from '../../domain/tutor/chatMessage';
-import { useOutcomeAnnouncement } from '../feedback/useOutcomeAnnouncement';
+import { useOutcomeAnnouncement } from '../shared/useOutcomeAnnouncement';
 import { TutorBubble, TypingBubble } from './TutorBubble';
 import type { MessageSender } from './useMessageSender';
 import { UserBubble } from './UserBubble';

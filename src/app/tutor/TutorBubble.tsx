@@ -8,7 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { GAP, MIN_TARGET_SIZE } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ReportSheet } from '../feedback/ReportSheet';
+import { ReportSheet } from '../shared/ReportSheet';
 import { ReplyText } from './ReplyText';
 
 export function TutorBubble({ reply }: { reply: string }): ReactElement {

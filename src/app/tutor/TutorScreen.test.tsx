@@ -74,7 +74,7 @@ it('refuses 2,001 characters without cutting them', async () => {
   expect(getInput()).toHaveDisplayValue('a'.repeat(2001));
 });
 
-it('blocks a message and offers the Store when the balance is short', async () => {
+it('blocks a message and offers the Store when the balance is insufficient', async () => {
   await renderWithText(QUESTION, { profile: { balanceTenths: 1 } });
 
   expect(getSendButton()).toBeDisabled();

@@ -7,7 +7,7 @@ import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/ThemeProvider';
 import { CARD_PADDING, GAP, RADII } from '../../constants/layout';
 import type { ChatMessage } from '../../domain/tutor/chatMessage';
-import { describeCharge } from '../feedback/describeCharge';
+import { describeCharge } from '../shared/describeCharge';
 import { REASON_MESSAGES } from '../shared/errorMessages';
 import type { MessageSender } from './useMessageSender';
 

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { CHAT_COST_TENTHS } from '../../domain/credits';
 import type { ChatMessage } from '../../domain/tutor/chatMessage';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useBalanceTenths } from '../../hooks/useBalanceTenths';
+import { useIsBalanceInsufficient } from '../../hooks/useIsBalanceInsufficient';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserId } from '../../hooks/useUserId';
 import { sendChatMessage } from '../../state/chat';
 import { useConsentGate } from '../shared/useConsentGate';
 
 export interface MessageSender {
-  /** False while offline, short of credit, or waiting for a reply. */
+  /** False while offline, while the balance is insufficient, and while a reply is pending. */
   canSend: boolean;
-  isBalanceShort: boolean;
+  isBalanceInsufficient: boolean;
   /** After a failed write, which the storage banner reports, `onStored` is not called. */
   sendMessage: (text: string, onStored: () => void) => void;
   resendMessage: (message: ChatMessage) => void;
@@ -25,7 +25,7 @@ export function useMessageSender(
 ): MessageSender {
   const userId = useUserId();
   const isOnline = useIsOnline();
-  const balanceTenths = useBalanceTenths();
+  const isBalanceInsufficient = useIsBalanceInsufficient(CHAT_COST_TENTHS);
   const { runWithConsent, consentSheet } = useConsentGate();
 
   const send = useAsyncAction((text: string, onStored: () => void) =>
@@ -35,11 +35,10 @@ export function useMessageSender(
     sendChatMessage(userId, threadId, text, id),
   );
 
-  const isBalanceShort = balanceTenths !== undefined && balanceTenths < CHAT_COST_TENTHS;
   const isIdle = messages !== undefined && !messages.some((message) => message.isPending);
   return {
-    canSend: isOnline && isIdle && !isBalanceShort,
-    isBalanceShort,
+    canSend: isOnline && isIdle && !isBalanceInsufficient,
+    isBalanceInsufficient,
     sendMessage: (text, onStored) => runWithConsent(() => send.run(text, onStored)),
     resendMessage: (message) => runWithConsent(() => resend.run(message)),
     consentSheet,

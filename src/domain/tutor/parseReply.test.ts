@@ -47,8 +47,18 @@ it.each([
   expect(readText(reply)).toBe(reply);
 });
 
-it('shows an escaped character without its backslash', () => {
-  expect(readText('\\*not italic\\*')).toBe('*not italic*');
+it.each([
+  ['\\*not italic\\*', '*not italic*'],
+  ['**She \\_\\_\\_ to school.**', 'She ___ to school.'],
+  ['1999\\. That was the year.', '1999. That was the year.'],
+  ['either\\\\or', 'either\\or'],
+  ['Dear Sir,\\\nI am writing.', 'Dear Sir,\nI am writing.'],
+])('removes the escaping backslash from %j', (reply, expectedText) => {
+  expect(readText(reply)).toBe(expectedText);
+});
+
+it('decodes HTML entities', () => {
+  expect(readText('Write &quot;and&quot;, not &amp;.')).toBe('Write "and", not &.');
 });
 
 it('shows only the words of a link', () => {

@@ -1,3 +1,4 @@
+import unescapeHtml from 'lodash/unescape';
 import type { Token, Tokens } from 'marked';
 
 interface Emphasis {
@@ -50,5 +51,11 @@ function convertInline(token: Token, parentEmphasis: Emphasis): ReplySpan[] {
   if ('tokens' in token && token.tokens) {
     return token.tokens.flatMap((child) => convertInline(child, emphasis));
   }
-  return [{ ...emphasis, text: 'text' in token ? token.text : token.raw }];
+  return [{ ...emphasis, text: getDisplayText(token) }];
+}
+
+function getDisplayText(token: Token): string {
+  if (token.type === 'br') return '\n';
+  if (token.type === 'text') return unescapeHtml(token.text);
+  return 'text' in token ? token.text : token.raw;
 }

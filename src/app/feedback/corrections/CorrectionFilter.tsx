@@ -1,10 +1,14 @@
 import countBy from 'lodash/countBy';
 import type { ReactElement } from 'react';
 
-import { CORRECTION_TONES } from '../../components/tones';
-import { ChipButton } from '../../components/ui/Chip';
-import { ChipRow } from '../../components/ui/ChipRow';
-import { CORRECTION_TYPE_LABELS, CORRECTION_TYPES, type Correction } from '../../domain/correction';
+import { CORRECTION_TONES } from '../../../components/tones';
+import { ChipButton } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
+import {
+  CORRECTION_TYPE_LABELS,
+  CORRECTION_TYPES,
+  type Correction,
+} from '../../../domain/correction';
 import type { CorrectionSelection } from './useCorrectionSelection';
 
 interface CorrectionFilterProps {

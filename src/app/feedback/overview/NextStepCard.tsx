@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DirectionalText } from '../../components/DirectionalText';
-import { Card } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
-import { Text } from '../../components/ui/Text';
-import { useColors } from '../../components/ui/ThemeProvider';
+import { DirectionalText } from '../../../components/DirectionalText';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { useColors } from '../../../components/ui/ThemeProvider';
 
 export function NextStepCard({ suggestion }: { suggestion: string }): ReactElement {
   const colors = useColors();

@@ -2,14 +2,14 @@ import { useEffect, useState, type ReactElement, type ReactNode, type RefObject 
 import { StyleSheet, Text, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getMarkStyle } from '../../components/markStyle';
-import { CORRECTION_TONES } from '../../components/tones';
-import { Card } from '../../components/ui/Card';
-import { useColors } from '../../components/ui/ThemeProvider';
-import { CARD_PADDING } from '../../constants/layout';
-import { CORRECTION_TYPE_LABELS, type Correction } from '../../domain/correction';
-import { buildSpans, type Span } from '../../domain/text/buildSpans';
-import { EssayText } from './EssayText';
+import { getMarkStyle } from '../../../components/markStyle';
+import { CORRECTION_TONES } from '../../../components/tones';
+import { Card } from '../../../components/ui/Card';
+import { useColors } from '../../../components/ui/ThemeProvider';
+import { CARD_PADDING } from '../../../constants/layout';
+import { CORRECTION_TYPE_LABELS, type Correction } from '../../../domain/correction';
+import { buildSpans, type Span } from '../../../domain/text/buildSpans';
+import { EssayText } from '../EssayText';
 import type { CorrectionSelection } from './useCorrectionSelection';
 
 /** How far below the header the selected mark ends, as a fraction of the window's height. */

@@ -1,9 +1,9 @@
 import type { ReactElement, RefObject } from 'react';
 import { View, type ScrollView } from 'react-native';
 
-import { Notice } from '../../components/ui/Notice';
-import { Text } from '../../components/ui/Text';
-import type { AnalysedEssay } from '../../domain/essay';
+import { Notice } from '../../../components/ui/Notice';
+import { Text } from '../../../components/ui/Text';
+import type { AnalysedEssay } from '../../../domain/essay';
 import { CorrectionFilter } from './CorrectionFilter';
 import { MarkedEssay } from './MarkedEssay';
 import type { CorrectionSelection } from './useCorrectionSelection';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/ui/Button';
-import { Text } from '../../components/ui/Text';
-import { formatFeedbackForReport } from '../../domain/describeFeedback';
-import type { Feedback } from '../../domain/feedback';
-import { ReportSheet } from './ReportSheet';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { formatFeedbackForReport } from '../../../domain/describeFeedback';
+import type { Feedback } from '../../../domain/feedback';
+import { ReportSheet } from '../../shared/ReportSheet';
 
 export function ReportFeedbackButton({ feedback }: { feedback: Feedback }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { IconSquare } from '../../components/ui/IconSquare';
-import { ListRow, RowCard } from '../../components/ui/ListRow';
-import { describeScoreChange } from '../../domain/comparison/compareScores';
-import type { AnalysedEssay } from '../../domain/essay';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useEarlierVersion } from './useEarlierVersion';
+import { IconSquare } from '../../../components/ui/IconSquare';
+import { ListRow, RowCard } from '../../../components/ui/ListRow';
+import { describeScoreChange } from '../../../domain/comparison/compareScores';
+import type { AnalysedEssay } from '../../../domain/essay';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useEarlierVersion } from '../comparison/useEarlierVersion';
 
 export function CompareRow({ essay }: { essay: AnalysedEssay }): ReactElement | null {
   const navigation = useAppNavigation();

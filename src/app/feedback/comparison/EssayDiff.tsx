@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { getMarkStyle } from '../../components/markStyle';
-import { Card } from '../../components/ui/Card';
-import { SectionHeading } from '../../components/ui/SectionHeading';
-import { Text } from '../../components/ui/Text';
-import { useColors } from '../../components/ui/ThemeProvider';
-import { diffEssays, type DiffSpan } from '../../domain/comparison/diffEssays';
-import { EssayText } from './EssayText';
+import { getMarkStyle } from '../../../components/markStyle';
+import { Card } from '../../../components/ui/Card';
+import { SectionHeading } from '../../../components/ui/SectionHeading';
+import { Text } from '../../../components/ui/Text';
+import { useColors } from '../../../components/ui/ThemeProvider';
+import { diffEssays, type DiffSpan } from '../../../domain/comparison/diffEssays';
+import { EssayText } from '../EssayText';
 
 interface EssayDiffProps {
   earlierText: string;

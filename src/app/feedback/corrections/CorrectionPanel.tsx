@@ -1,15 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '../../components/ui/Button';
-import { Footer } from '../../components/ui/Footer';
-import { IconButton } from '../../components/ui/IconButton';
-import { Text } from '../../components/ui/Text';
-import { useColors } from '../../components/ui/ThemeProvider';
-import { RADII } from '../../constants/layout';
-import type { Correction } from '../../domain/correction';
-import { describeFix } from '../../domain/describeFeedback';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { Footer } from '../../../components/ui/Footer';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Text } from '../../../components/ui/Text';
+import { useColors } from '../../../components/ui/ThemeProvider';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { RADII } from '../../../constants/layout';
+import type { Correction } from '../../../domain/correction';
+import { describeFix } from '../../../domain/describeFeedback';
+import { useAndroidBackHandler } from '../../navigation/useAndroidBackHandler';
 import { CorrectionDetails } from './CorrectionDetails';
 import type { CorrectionSelection } from './useCorrectionSelection';
 
@@ -36,11 +37,9 @@ export function CorrectionPanel({
   const { visibleCorrections, selectCorrection } = selection;
   const index = visibleCorrections.indexOf(correction);
   const nextCorrection = visibleCorrections[index + 1];
-
-  const announcement = `${describeFix(correction)}. ${correction.explanation}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  const closePanel = (): void => selectCorrection(undefined);
+  useAndroidBackHandler(closePanel);
+  useAnnouncement(`${describeFix(correction)}. ${correction.explanation}`);
 
   return (
     <Footer style={[styles.panel, { maxHeight }, edgeStyle]}>
@@ -56,20 +55,20 @@ export function CorrectionPanel({
                 icon="x"
                 label="Close correction"
                 color="textSecondary"
-                onPress={() => selectCorrection(undefined)}
+                onPress={closePanel}
                 style={styles.close}
               />
             </>
           }
         />
       </ScrollView>
-      <ButtonRow>
-        <Button label="Ask why" variant="secondary" onPress={() => onAskWhy(correction)} />
-        <Button
-          label={nextCorrection ? 'Next' : 'Done'}
-          onPress={() => selectCorrection(nextCorrection)}
-        />
-      </ButtonRow>
+      <ButtonRow
+        secondary={{ label: 'Ask why', onPress: () => onAskWhy(correction) }}
+        primary={{
+          label: nextCorrection ? 'Next' : 'Done',
+          onPress: () => selectCorrection(nextCorrection),
+        }}
+      />
     </Footer>
   );
 }

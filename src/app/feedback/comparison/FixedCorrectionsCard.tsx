@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Disclosure } from '../../components/sourceMaterial/Disclosure';
-import { Card } from '../../components/ui/Card';
-import { ProgressBar } from '../../components/ui/ProgressBar';
-import { Text } from '../../components/ui/Text';
-import { CARD_PADDING } from '../../constants/layout';
-import { listUnfixedCorrections } from '../../domain/comparison/listUnfixedCorrections';
-import type { AnalysedEssay } from '../../domain/essay';
-import { formatCount } from '../../domain/formatCount';
-import { CorrectionDetails } from './CorrectionDetails';
+import { Disclosure } from '../../../components/sourceMaterial/Disclosure';
+import { Card } from '../../../components/ui/Card';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { CARD_PADDING } from '../../../constants/layout';
+import { listUnfixedCorrections } from '../../../domain/comparison/listUnfixedCorrections';
+import type { AnalysedEssay } from '../../../domain/essay';
+import { formatCount } from '../../../domain/formatCount';
+import { CorrectionDetails } from '../corrections/CorrectionDetails';
 
 interface FixedCorrectionsCardProps {
   earlier: AnalysedEssay;

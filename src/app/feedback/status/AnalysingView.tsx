@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { PulsingDots } from '../../components/PulsingDots';
-import { Card } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { GradientHeader } from '../../components/ui/Header';
-import { Screen } from '../../components/ui/Screen';
-import { getDisplayTitle, type Essay } from '../../domain/essay';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSecondsUntil } from '../../hooks/useSecondsUntil';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { PulsingDots } from '../../../components/PulsingDots';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { GradientHeader } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+import { getDisplayTitle, type Essay } from '../../../domain/essay';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSecondsUntil } from '../../../hooks/useSecondsUntil';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SubmittedEssayCard } from './SubmittedEssayCard';
 
 const USUAL_DURATION_MS = 35_000;

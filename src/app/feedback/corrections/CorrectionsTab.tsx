@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { GAP } from '../../constants/layout';
-import type { Correction } from '../../domain/correction';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { GAP } from '../../../constants/layout';
+import type { Correction } from '../../../domain/correction';
 import { CorrectionDetails } from './CorrectionDetails';
 import { CorrectionFilter } from './CorrectionFilter';
 import type { CorrectionSelection } from './useCorrectionSelection';

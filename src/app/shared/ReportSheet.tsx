@@ -14,8 +14,8 @@ import { callAsUser } from '../../firebase/callables';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserId } from '../../hooks/useUserId';
-import { ErrorNotice } from '../shared/ErrorNotice';
-import { OfflineNotice } from '../shared/OfflineNotice';
+import { ErrorNotice } from './ErrorNotice';
+import { OfflineNotice } from './OfflineNotice';
 
 type ReportKind = CallableRequest<'reportModelOutput'>['kind'];
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DirectionalText } from '../../components/DirectionalText';
-import { Card } from '../../components/ui/Card';
-import { LabelledBar } from '../../components/ui/LabelledBar';
-import { getCriterionNote } from '../../domain/describeFeedback';
-import type { Criterion } from '../../domain/feedback';
+import { DirectionalText } from '../../../components/DirectionalText';
+import { Card } from '../../../components/ui/Card';
+import { LabelledBar } from '../../../components/ui/LabelledBar';
+import { getCriterionNote } from '../../../domain/describeFeedback';
+import type { Criterion } from '../../../domain/feedback';
 
 export function CriteriaCard({ criteria }: { criteria: Criterion[] }): ReactElement {
   return (

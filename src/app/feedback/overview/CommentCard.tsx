@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DirectionalText } from '../../components/DirectionalText';
-import { Card } from '../../components/ui/Card';
-import { Icon, type IconName } from '../../components/ui/Icon';
-import { SectionHeading } from '../../components/ui/SectionHeading';
-import type { ColorName } from '../../constants/colors';
-import { detectTextDirection } from '../../domain/text/detectTextDirection';
+import { DirectionalText } from '../../../components/DirectionalText';
+import { Card } from '../../../components/ui/Card';
+import { Icon, type IconName } from '../../../components/ui/Icon';
+import { SectionHeading } from '../../../components/ui/SectionHeading';
+import type { ColorName } from '../../../constants/colors';
+import { detectTextDirection } from '../../../domain/text/detectTextDirection';
 
 interface CommentCardProps {
   title: string;

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/ui/Card';
-import { Chip, ChipButton, type ChipTone } from '../../components/ui/Chip';
-import { ScoreRing } from '../../components/ui/ScoreRing';
-import { Text } from '../../components/ui/Text';
-import { useColors } from '../../components/ui/ThemeProvider';
-import { GAP } from '../../constants/layout';
+import { Card } from '../../../components/ui/Card';
+import { Chip, ChipButton, type ChipTone } from '../../../components/ui/Chip';
+import { ScoreRing } from '../../../components/ui/ScoreRing';
+import { Text } from '../../../components/ui/Text';
+import { useColors } from '../../../components/ui/ThemeProvider';
+import { useIsLargeText } from '../../../components/ui/useIsLargeText';
+import { GAP } from '../../../constants/layout';
 import {
   compareCriteria,
   describeScoreChange,
   formatScoreChange,
-} from '../../domain/comparison/compareScores';
-import type { AnalysedEssay } from '../../domain/essay';
-import { formatBand } from '../../domain/scoring/bands';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+} from '../../../domain/comparison/compareScores';
+import type { AnalysedEssay } from '../../../domain/essay';
+import { formatBand } from '../../../domain/scoring/bands';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const RING_SIZE = 78;
 
@@ -26,13 +27,14 @@ interface ScoreChangeCardProps {
 export function ScoreChangeCard({ earlier, later }: ScoreChangeCardProps): ReactElement {
   const colors = useColors();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const criterionChanges = compareCriteria(earlier.feedback, later.feedback);
   return (
     <Card>
       <View style={[styles.versions, { borderBottomColor: colors.border }]}>
         <VersionScore
           essay={earlier}
-          onOpen={() => navigation.push('Feedback', { essayId: earlier.id })}
+          onOpen={() => navigation.navigate('Feedback', { essayId: earlier.id })}
         />
         <View style={styles.overallChange}>
           <ChangeChip
@@ -46,11 +48,16 @@ export function ScoreChangeCard({ earlier, later }: ScoreChangeCardProps): React
         />
       </View>
       {criterionChanges.map(({ name, earlierScore, laterScore }) => (
-        <View key={name} style={styles.criterion}>
-          <Text variant="label" style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textSecondary">{`${earlierScore} to ${laterScore}`}</Text>
+        <View key={name} style={styles.row}>
+          <View style={[styles.criterion, !isLargeText && styles.row]}>
+            <Text variant="label" style={styles.name}>
+              {name}
+            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+            >{`${earlierScore} to ${laterScore}`}</Text>
+          </View>
           <ChangeChip change={laterScore - earlierScore} gainTone="primary" />
         </View>
       ))}
@@ -101,7 +108,8 @@ const styles = StyleSheet.create({
   version: { flex: 1, alignItems: 'center' },
   band: { marginTop: 6 },
   overallChange: { height: RING_SIZE, justifyContent: 'center', marginHorizontal: -2 },
-  criterion: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  name: { flex: 1, fontSize: 14, lineHeight: 19 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  criterion: { flex: 1, justifyContent: 'space-between' },
+  name: { flexShrink: 1, fontSize: 14, lineHeight: 19 },
   change: { minWidth: 46 },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Correction, CorrectionType } from '../../domain/correction';
+import type { Correction, CorrectionType } from '../../../domain/correction';
 
 export interface CorrectionSelection {
   /** Undefined shows every type. */

@@ -11,7 +11,7 @@ interface UnavailableEssayViewProps {
   isLoading: boolean;
 }
 
-/** Stands in for a screen whose essay is still loading, deleted or unreadable. */
+/** Replaces a screen whose essay is still loading, deleted or unreadable. */
 export function UnavailableEssayView({
   title,
   isLoading,

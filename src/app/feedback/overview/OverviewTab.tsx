@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Entrance } from '../../components/ui/Entrance';
-import type { AnalysedEssay } from '../../domain/essay';
-import { TaskResultCard } from '../practice/TaskResultCard';
+import { Entrance } from '../../../components/ui/Entrance';
+import type { AnalysedEssay } from '../../../domain/essay';
+import { TaskResultCard } from '../../practice/TaskResultCard';
 import { CommentCard } from './CommentCard';
 import { CompareRow } from './CompareRow';
 import { CriteriaCard } from './CriteriaCard';
