@@ -32,7 +32,7 @@ export function AnalysisNotice(): ReactElement | null {
     case 'unchanged-revision':
       return (
         <Text variant="caption" color="textSecondary">
-          Fix a marked word or edit your essay to get new feedback.
+          Change your essay to get new feedback.
         </Text>
       );
     case 'too-many-words':

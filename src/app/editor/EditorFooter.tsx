@@ -22,12 +22,12 @@ export function EditorFooter(): ReactElement {
       {mark && hasRoomForBoth && (
         <View style={[styles.divider, { backgroundColor: colors.border }]} />
       )}
-      {(!mark || hasRoomForBoth) && <EditorToolbar />}
+      {(!mark || hasRoomForBoth) && <EditorToolbar isBelowPanel={mark !== undefined} />}
     </Footer>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { gap: 8, paddingTop: 8 },
-  divider: { height: 1 },
+  divider: { height: 1, marginTop: 4 },
 });

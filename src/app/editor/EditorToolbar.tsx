@@ -21,7 +21,7 @@ import { WordCount } from './WordCount';
 const ANALYSE_LABEL = `Analyse · ${formatCredits(ANALYSIS_COST_TENTHS)}`;
 
 /** Shrinks to one row while the keyboard is open. */
-export function EditorToolbar(): ReactElement {
+export function EditorToolbar({ isBelowPanel }: { isBelowPanel: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { submitDraft } = useEditorSession();
   const essayId = useEditorState(({ draft }) => draft.id);
@@ -49,7 +49,7 @@ export function EditorToolbar(): ReactElement {
 
   return (
     <View style={styles.toolbar}>
-      {!isKeyboardVisible && <AnalysisNotice />}
+      {!isKeyboardVisible && !isBelowPanel && <AnalysisNotice />}
       <View style={[styles.statusRow, !isKeyboardVisible && styles.wrapping]}>
         <WordCount isCompact={isKeyboardVisible} />
         <ReferenceButton isCompact={isKeyboardVisible || isNarrowScreen} />
@@ -81,7 +81,7 @@ export function EditorToolbar(): ReactElement {
 const styles = StyleSheet.create({
   toolbar: { gap: 4 },
   statusRow: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   actionRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   mainAction: { flex: 1, paddingHorizontal: 8 },
   hideKeyboard: { marginLeft: -6, marginRight: -14 },

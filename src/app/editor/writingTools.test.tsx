@@ -98,7 +98,7 @@ describe('a revision', () => {
     await openRevision();
 
     expect(screen.getByRole('button', { name: ANALYSE_LABEL })).toBeDisabled();
-    expect(screen.getByText(/edit your essay to get new feedback/)).toBeOnTheScreen();
+    expect(screen.getByText('Change your essay to get new feedback.')).toBeOnTheScreen();
   });
 
   it('can be analysed after one correction is accepted and one dismissed', async () => {
