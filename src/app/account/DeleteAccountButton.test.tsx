@@ -12,6 +12,7 @@ import { createFakeSocialAuthProvider } from '../../../test/fakes/fakeSocialAuth
 import { buildEssay } from '../../../test/fixtures/records';
 import { seedAccount } from '../../../test/support/app/account';
 import { launchApp, pressButton, setIsOnline } from '../../../test/support/app/renderApp';
+import { storedPendingAccountDeletion } from '../../storage/accountDeletionRecords';
 
 let deleteAccount;
 let socialAuthProvider;
@@ -91,6 +92,23 @@ describe('after the call fails', () => {
 
     await waitFor(async () => expect(await hasStoredData(userId)).toBe(false));
   });
+
+  it('does not resume once the user has stopped it', async () => {
+    await pressButton('Stop deleting');
+
+    await reconnect();
+
+    expect(deleteAccount).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the local data when the user stops it and signs out', async () => {
+    await pressButton('Stop deleting');
+
+    await act(async () => setAuthUser(undefined));
+
+    await screen.findByText('Greenpen');
+    expect(await hasStoredData(userId)).toBe(true);
+  });
 });
 
 describe('for an Apple user', () => {
@@ -121,6 +139,17 @@ describe('for an Apple user', () => {
     await reconnect();
 
     expect(deleteAccount).not.toHaveBeenCalled();
+  });
+
+  it('asks for a new code to finish a deletion that an earlier launch began', async () => {
+    await seedAccount({ userId });
+    setAuthUser(userId, APPLE_USER.providerIds);
+    await storedPendingAccountDeletion.write('device', userId);
+    await launchApp({ services: { socialAuthProvider } });
+
+    await pressButton('Finish deleting');
+
+    expect(deleteAccount.mock.calls).toEqual([[{ appleAuthorizationCode: 'apple-code' }]]);
   });
 
   it('does not resume a deletion whose code Apple refused', async () => {

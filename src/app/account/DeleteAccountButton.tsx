@@ -1,22 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { MIN_TARGET_SIZE } from '../../constants/layout';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { useUserId } from '../../hooks/useUserId';
+import { requestDeletionConfirmation } from '../../state/accountDeletion';
 
 export function DeleteAccountButton(): ReactElement {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const userId = useUserId();
   return (
-    <>
-      <Touchable onPress={() => setIsDialogOpen(true)} style={styles.button}>
-        <Text variant="label" color="danger" align="center">
-          Delete account
-        </Text>
-      </Touchable>
-      {isDialogOpen && <DeleteAccountDialog onClose={() => setIsDialogOpen(false)} />}
-    </>
+    <Touchable onPress={() => requestDeletionConfirmation(userId)} style={styles.button}>
+      <Text variant="label" color="danger" align="center">
+        Delete account
+      </Text>
+    </Touchable>
   );
 }
 

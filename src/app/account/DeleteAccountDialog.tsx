@@ -7,42 +7,56 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBalanceTenths } from '../../hooks/useBalanceTenths';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserId } from '../../hooks/useUserId';
-import { deleteAccount, useAccountDeletionStore } from '../../state/accountDeletion';
+import {
+  cancelAccountDeletion,
+  deleteAccount,
+  useAccountDeletionStore,
+} from '../../state/accountDeletion';
+import { runInBackground } from '../../state/runInBackground';
 import { ErrorNotice } from '../shared/ErrorNotice';
 import { OfflineNotice } from '../shared/OfflineNotice';
 
-export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
+const TEXTS_BY_STEP = {
+  confirming: {
+    title: 'Delete your account?',
+    message:
+      'This removes your account and all your essays, feedback, chats and progress. You cannot undo it.',
+    actionLabel: 'Delete everything',
+    closeLabel: 'Cancel',
+  },
+  interrupted: {
+    title: 'Not deleted yet',
+    message: 'You asked us to delete your account, and we could not finish.',
+    actionLabel: 'Finish deleting',
+    closeLabel: 'Stop deleting',
+  },
+};
+
+/**
+ * Render it above every signed-in screen. It blocks the app while a deletion is pending, so nobody
+ * writes an essay or buys credits that the resumed deletion would remove.
+ */
+export function DeleteAccountDialog(): ReactElement | null {
+  const step = useAccountDeletionStore((state) => state.step);
+  return step === 'idle' ? null : <StepDialog step={step} />;
+}
+
+function StepDialog({ step }: { step: keyof typeof TEXTS_BY_STEP }): ReactElement {
   const userId = useUserId();
   const isOnline = useIsOnline();
   const balanceTenths = useBalanceTenths() ?? 0;
-  const { isInterrupted } = useAccountDeletionStore();
   const deletion = useAsyncAction(() => deleteAccount(userId));
-  const action = {
-    label: isInterrupted ? 'Try again' : 'Delete everything',
-    isDestructive: true,
-    isLoading: deletion.isRunning,
-    onPress: deletion.run,
-  };
+  const isLoading = useAccountDeletionStore((state) => state.isDeleting) || deletion.isRunning;
+  const { actionLabel, ...texts } = TEXTS_BY_STEP[step];
+  const action = { label: actionLabel, isDestructive: true, isLoading, onPress: deletion.run };
 
-  if (isInterrupted) {
-    return (
-      <Dialog
-        title="Not deleted yet"
-        message="We could not finish deleting your account. Stay signed in, and we will finish the next time Greenpen connects."
-        action={isOnline ? action : undefined}
-        closeLabel="Close"
-        onClose={onClose}
-      />
-    );
-  }
   return (
     <Dialog
-      title="Delete your account?"
-      message="This removes your account and all your essays, feedback, chats and progress. You cannot undo it."
-      action={isOnline || deletion.isRunning ? action : undefined}
-      onClose={onClose}
+      {...texts}
+      action={isOnline || isLoading ? action : undefined}
+      onClose={() => runInBackground(cancelAccountDeletion(userId))}
     >
-      {balanceTenths > 0 && (
+      {step === 'confirming' && balanceTenths > 0 && (
         <Notice
           tone="warning"
           icon="zap"
@@ -50,7 +64,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
         />
       )}
       <OfflineNotice detail="Connect to delete your account." />
-      <ErrorNotice error={deletion.error} />
+      {isOnline && <ErrorNotice error={deletion.error} />}
     </Dialog>
   );
 }
