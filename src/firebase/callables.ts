@@ -10,16 +10,26 @@ import {
 } from '../domain/callables';
 import { CallError, convertToCallError } from './callError';
 
+const DEFAULT_TIMEOUT_MS = 30_000;
+
 /** Longer than the functions' own timeout, so the server always settles a request first. */
-const CALL_TIMEOUT_MS = 130_000;
+const LONG_TIMEOUT_MS = 130_000;
+const LONG_RUNNING_CALLABLES: CallableName[] = [
+  'analyseEssay',
+  'chatTutor',
+  'generatePrompt',
+  'defineWord',
+  'deleteAccount',
+];
 
 /** Rejects only with a CallError. Use callAsUser for any callable that needs an account. */
 export async function callFunction<Name extends CallableName>(
   name: Name,
   request: CallableRequest<Name>,
 ): Promise<CallableResponse<Name>> {
+  const timeout = LONG_RUNNING_CALLABLES.includes(name) ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
   try {
-    const callable = httpsCallable(getFunctions(), name, { timeout: CALL_TIMEOUT_MS });
+    const callable = httpsCallable(getFunctions(), name, { timeout });
     const { data } = await callable(removeUndefinedFields(request));
     return getCallableContract(name).response.parse(data);
   } catch (error) {

@@ -24,9 +24,9 @@ async function requestGoogleIdToken(): Promise<string | undefined> {
 
   // Firebase keeps the session. Google's own would skip the account chooser at the next sign-in.
   await GoogleSignin.signOut();
-  if (!response.data.idToken)
-    throw new Error('Google returned no idToken for GOOGLE_WEB_CLIENT_ID');
-  return response.data.idToken;
+  const { idToken } = response.data;
+  if (!idToken) throw new Error('Google returned no idToken for GOOGLE_WEB_CLIENT_ID');
+  return idToken;
 }
 
 async function requestAppleAuthorization(): Promise<AppleAuthorization | undefined> {

@@ -1,9 +1,16 @@
 import { createFakeBillingClient } from '../../test/fakes/fakeBillingClient';
-import { rejectWith, rejectWithNetworkError, stubCallable } from '../../test/fakes/fakeFirebase';
+import {
+  fakeFirestoreModule,
+  rejectWith,
+  rejectWithNetworkError,
+  stubCallable,
+} from '../../test/fakes/fakeFirebase';
 import { buildAnalysedEssay, buildEssay, USER_ID } from '../../test/fixtures/records';
 import { openAccount, restartSession } from '../../test/support/app/account';
 import { failWrites, flushPromises } from '../../test/support/app/storageFaults';
 import { provideServices } from '../services/services';
+import { storedPendingDefaultMode } from '../storage/accountRecords';
+import { getUserScope } from '../storage/keys';
 import { startAnalysis } from './analysis';
 import { deleteEssay } from './deleteEssay';
 import { loadEssay, saveDraft, useEssayStore } from './essays';
@@ -97,6 +104,18 @@ it('resends the stored request id after a restart', async () => {
   await flushPromises();
 
   expect(analyseEssay).toHaveBeenCalledWith(expect.objectContaining({ requestId: 'request-1' }));
+});
+
+it('resends the stored request while the default mode cannot be saved', async () => {
+  const analyseEssay = stubCallable('analyseEssay', () => RESPONSE);
+  await openAccount({ essays: [{ ...DRAFT, status: 'analysing', pendingRequestId: 'request-1' }] });
+  await storedPendingDefaultMode.write(getUserScope(USER_ID), 'pte');
+  fakeFirestoreModule.updateDoc.mockRejectedValueOnce({ code: 'unavailable' });
+
+  synchroniseWithServer();
+  await flushPromises();
+
+  expect(analyseEssay).toHaveBeenCalledTimes(1);
 });
 
 it('marks the essay as failed with the reason', async () => {

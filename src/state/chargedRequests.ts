@@ -1,7 +1,5 @@
 import type { CallableRequest, CallableResponse } from '../domain/callables';
-import { callAsUser } from '../firebase/callables';
-import { CallError } from '../firebase/callError';
-import { updateCachedProfile } from './profile';
+import { callAndCacheBalance } from './profile';
 import { retryUntilSettled } from './retry';
 
 /**
@@ -11,23 +9,11 @@ import { retryUntilSettled } from './retry';
  * - Rejects with a CallError: nothing stays charged, and a retry needs a new `requestId`.
  * - Resolves with undefined after a sign-out or an abort: the outcome is unknown, so keep the id.
  */
-export async function sendChargedRequest<Name extends 'analyseEssay' | 'chatTutor'>(
+export function sendChargedRequest<Name extends 'analyseEssay' | 'chatTutor'>(
   userId: string,
   name: Name,
   request: CallableRequest<Name>,
   signal: AbortSignal,
 ): Promise<CallableResponse<Name> | undefined> {
-  try {
-    const response = await retryUntilSettled(
-      userId,
-      () => callAsUser(userId, name, request),
-      signal,
-    );
-    if (response) updateCachedProfile(userId, { balanceTenths: response.balanceTenths });
-    return response;
-  } catch (error) {
-    const balanceTenths = error instanceof CallError ? error.details.balanceTenths : undefined;
-    if (balanceTenths !== undefined) updateCachedProfile(userId, { balanceTenths });
-    throw error;
-  }
+  return retryUntilSettled(userId, () => callAndCacheBalance(userId, name, request), signal);
 }

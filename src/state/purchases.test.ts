@@ -41,16 +41,19 @@ it.each([
   expect(purchase.finish).toHaveBeenCalledTimes(1);
 });
 
-it.each(['receipt-invalid', 'receipt-pending', 'receipt-wrong-account', 'store-unavailable'])(
-  'leaves a purchase unfinished when the server answers %s',
-  async (reason) => {
-    verifyPurchase.mockImplementation(() => rejectWith({ reason }));
+it.each([
+  'receipt-invalid',
+  'receipt-pending',
+  'receipt-wrong-account',
+  'store-unavailable',
+  'daily-limit-reached',
+])('leaves a purchase unfinished when the server answers %s', async (reason) => {
+  verifyPurchase.mockImplementation(() => rejectWith({ reason }));
 
-    await buyCredits(USER_ID, 'credits_30');
+  await buyCredits(USER_ID, 'credits_30');
 
-    expect(purchase.finish).not.toHaveBeenCalled();
-  },
-);
+  expect(purchase.finish).not.toHaveBeenCalled();
+});
 
 it('takes no payment while the server is unreachable', async () => {
   stubCallable('ensureProfile', rejectWithNetworkError);

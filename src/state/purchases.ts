@@ -5,7 +5,7 @@ import { getErrorReason } from '../firebase/callError';
 import { BillingError, type BillingFailure, type StorePurchase } from '../services/billingClient';
 import { getServices } from '../services/services';
 import { createUserStore } from './createUserStore';
-import { updateCachedProfile } from './profile';
+import { callAndCacheBalance } from './profile';
 import { runInBackground } from './runInBackground';
 
 const REFUSAL_REASONS = [
@@ -101,9 +101,7 @@ async function verifyPurchase(
   { store, productId, receipt }: StorePurchase,
 ): Promise<PurchaseResult> {
   try {
-    const response = await callAsUser(userId, 'verifyPurchase', { store, productId, receipt });
-    updateCachedProfile(userId, { balanceTenths: response.balanceTenths });
-    return response;
+    return await callAndCacheBalance(userId, 'verifyPurchase', { store, productId, receipt });
   } catch (error) {
     const refusal = REFUSAL_REASONS.find((reason) => reason === getErrorReason(error));
     return { outcome: refusal ?? 'unconfirmed' };

@@ -31,8 +31,8 @@ export async function retryUntilSettled<Result>(
       const reason = getErrorReason(error);
       if (!UNSETTLED_REASONS.includes(reason)) throw error;
       const backoffMs = Math.min(FIRST_DELAY_MS * 2 ** attempt, MAX_DELAY_MS);
-      if (isCurrentUser(userId))
-        await waitForRetry(reason === 'request-pending' ? POLL_INTERVAL_MS : backoffMs);
+      const delayMs = reason === 'request-pending' ? POLL_INTERVAL_MS : backoffMs;
+      if (isCurrentUser(userId)) await waitForRetry(delayMs);
     }
   }
   return undefined;

@@ -2,23 +2,23 @@ import { resumeAccountDeletion } from './accountDeletion';
 import { sendPendingAcknowledgements } from './acknowledgements';
 import { resumePendingAnalyses } from './analysis';
 import { resumePendingMessages } from './chat';
-import { refreshProfile } from './profile';
+import { refreshProfile, sendPendingDefaultMode } from './profile';
 import { replayUnfinishedPurchases } from './purchases';
 import { retryUntilSettled } from './retry';
 import { runInBackground } from './runInBackground';
 import { isCurrentUser, useSessionStore } from './session';
 
-let latestRun: AbortController | undefined;
+let abortController: AbortController | undefined;
 
-/** Finishes whatever waits on the server. It runs at sign-in, on foreground and on reconnection. */
+/** Refreshes the balance, and resumes every request that is waiting for the server. */
 export function synchroniseWithServer(): void {
   const { status, userId } = useSessionStore.getState();
   if (status !== 'ready') return;
   runInBackground(resumeAccountDeletion());
   if (!userId) return;
-  latestRun?.abort();
-  latestRun = new AbortController();
-  runInBackground(synchroniseUser(userId, latestRun.signal));
+  abortController?.abort();
+  abortController = new AbortController();
+  runInBackground(synchroniseUser(userId, abortController.signal));
 }
 
 async function synchroniseUser(userId: string, signal: AbortSignal): Promise<void> {
@@ -27,5 +27,6 @@ async function synchroniseUser(userId: string, signal: AbortSignal): Promise<voi
   resumePendingAnalyses(userId);
   runInBackground(resumePendingMessages(userId));
   runInBackground(replayUnfinishedPurchases(userId));
+  runInBackground(sendPendingDefaultMode(userId));
   await sendPendingAcknowledgements(userId);
 }

@@ -6,6 +6,7 @@ import {
   STORE_PRODUCTS,
 } from '../../../test/fakes/fakeBillingClient';
 import { rejectWith, rejectWithNetworkError, stubCallable } from '../../../test/fakes/fakeFirebase';
+import { buildProfile } from '../../../test/fixtures/records';
 import { pressButton, renderApp, setIsOnline } from '../../../test/support/app/renderApp';
 import { stubLedger } from '../../../test/support/app/stubLedger';
 import { BillingError } from '../../services/billingClient';
@@ -57,6 +58,16 @@ it('selects another pack when the store does not sell the default one', async ()
   await renderStore();
 
   expect(await screen.findByRole('radio', { name: /100 credits/ })).toBeChecked();
+});
+
+it("shows the server's current balance when it opens", async () => {
+  await renderApp({ services: { billingClient } });
+  await screen.findByRole('button', { name: '3 credits' });
+  stubCallable('ensureProfile', () => buildProfile({ balanceTenths: 20 }));
+
+  await pressButton('3 credits');
+
+  expect(await screen.findByText('2 credits')).toBeOnTheScreen();
 });
 
 it('shows the new balance after a purchase', async () => {

@@ -4,12 +4,8 @@ import { Entrance } from '../../components/ui/Entrance';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { useUserId } from '../../hooks/useUserId';
-import {
-  dismissPurchaseResult,
-  fetchCreditOffers,
-  replayUnfinishedPurchases,
-} from '../../state/purchases';
-import { runInBackground } from '../../state/runInBackground';
+import { dismissPurchaseResult, fetchCreditOffers } from '../../state/purchases';
+import { synchroniseWithServer } from '../../state/synchronise';
 import type { ScreenProps } from '../navigation/routes';
 import { BalanceCard } from './BalanceCard';
 import { PackList } from './PackList';
@@ -28,7 +24,7 @@ export function StoreScreen({ navigation }: ScreenProps<'Store'>): ReactElement 
   const selectedOffer = offers.find((offer) => offer.productId === productId) ?? offers[0];
 
   useEffect(() => {
-    runInBackground(replayUnfinishedPurchases(userId));
+    synchroniseWithServer();
     return () => dismissPurchaseResult(userId);
   }, [userId]);
 
