@@ -9,6 +9,7 @@ import {
   MAX_CHAT_MESSAGE_LENGTH,
   MAX_PROMPT_LENGTH,
   MAX_REPORTED_TEXT_LENGTH,
+  MAX_SYNONYMS,
   MAX_TITLE_LENGTH,
   MAX_TUTOR_REPLY_LENGTH,
   MAX_WORD_LENGTH,
@@ -38,7 +39,7 @@ export type ReportReason = z.infer<typeof reportReasonSchema>;
 export const definitionSchema = z.object({
   partOfSpeech: z.string().min(1).max(40),
   definition: z.string().min(1).max(600),
-  synonyms: z.array(z.string().min(1).max(60)).max(10),
+  synonyms: z.array(z.string().min(1).max(60)).max(MAX_SYNONYMS),
 });
 export type Definition = z.infer<typeof definitionSchema>;
 

@@ -15,6 +15,7 @@ export const MAX_WORD_LENGTH = 45;
 export const MAX_CHAT_HISTORY_MESSAGES = 20;
 export const MAX_CORRECTIONS = 100;
 export const MAX_SCAN_PAGES = 10;
+export const MAX_SYNONYMS = 10;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_RESEND_SECONDS = 30;

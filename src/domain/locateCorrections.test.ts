@@ -81,6 +81,9 @@ describe('anchoring', () => {
     ['a CRLF line break', 'to goes', 'to\r\ngoes'],
     ['a decomposed accent', 'café goes', 'cafe\u0301 goes'],
     ['a soft hyphen', 'goes', 'go\u00ADes'],
+    ['a directional mark', 'to goes', 'to \u200Egoes'],
+    ['an en dash', 'all - goes', 'all – goes'],
+    ['an ellipsis', 'all... goes', 'all… goes'],
   ])('returns the text as typed when it has %s', (_name, quoted, typed) => {
     const corrections = locateCorrections(`We ${typed} home.`, [proposeCorrection(quoted, 'go')]);
 
@@ -120,6 +123,13 @@ describe('filtering', () => {
     expect(locateCorrections('He have went.', corrections)).toMatchObject([{ fix: 'has gone' }]);
   });
 
+  it('does not move an invented correction to a correct sentence', () => {
+    const body = 'I live in Paris. I arrive on Monday.';
+    const correction = proposeCorrection('in', 'on', 'I arrive in Monday.');
+
+    expect(locateCorrections(body, [correction])).toEqual([]);
+  });
+
   it('does not move a duplicate correction to another sentence', () => {
     const body = 'I live in Paris. I arrive in Monday.';
     const correction = proposeCorrection('in', 'on', 'I arrive in Monday.');
@@ -134,6 +144,14 @@ it('keeps the sentence storable when the essay has no full stops', () => {
   const [correction] = locateCorrections(body, [proposeCorrection('recieve', 'receive')]);
 
   expect(proposedCorrectionSchema.parse(correction).sentence).toContain('word recieve word');
+});
+
+it('does not split an emoji when it shortens the sentence', () => {
+  const body = `I recieve ${'🎉'.repeat(300)} gifts`;
+
+  const [correction] = locateCorrections(body, [proposeCorrection('recieve', 'receive')]);
+
+  expect(correction.sentence).toBe('I recieve');
 });
 
 it('always returns ordered, disjoint slices of the body', () => {

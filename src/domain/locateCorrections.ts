@@ -57,7 +57,7 @@ function findCandidateRanges(
   { original, fix, sentence }: ProposedCorrection,
 ): TextRange[] {
   const occurrences = essay.findQuote(original).filter((range) => isStorable(essay, range));
-  const candidates = preferWholeWords(essay, preferQuotedSentence(essay, occurrences, sentence));
+  const candidates = preferWholeWords(essay, filterByQuotedSentence(essay, occurrences, sentence));
 
   // For `However` → `However,`, this skips an occurrence that already has its comma.
   const fixedRanges = essay.findQuote(fix);
@@ -70,18 +70,18 @@ function isStorable({ body }: IndexedEssay, range: TextRange): boolean {
 }
 
 /** When the model misquotes the sentence, the most similar sentence of the essay replaces it. */
-function preferQuotedSentence(
+function filterByQuotedSentence(
   { findQuote, sentences }: IndexedEssay,
   ranges: TextRange[],
   quotedSentence: string,
 ): TextRange[] {
   const quotedRanges = findQuote(quotedSentence.trim());
-  const rangesInQuote = ranges.filter((range) => isInsideAny(range, quotedRanges));
+  const rangesInQuote = ranges.filter((range) => overlapsAny(range, quotedRanges));
   if (rangesInQuote.length > 0) return rangesInQuote;
 
   const quotedWords = tokenizeWords(quotedSentence);
   const similarSentences = keepHighestRanked(
-    sentences.filter((sentence) => overlapsAny(sentence, ranges)),
+    sentences,
     ({ words }) => intersectionBy(words, quotedWords, (word) => word.normalized).length,
   );
   return ranges.filter((range) => overlapsAny(range, similarSentences));
@@ -100,13 +100,19 @@ function keepHighestRanked<Item>(items: Item[], getRank: (item: Item) => number)
   return items.filter((_item, index) => ranks[index] === highestRank);
 }
 
+/** A sentence that exceeds MAX_CONTEXT_LENGTH is shortened to whole words. */
 function getSentenceRange({ sentences }: IndexedEssay, range: TextRange): TextRange {
-  const coveredRanges = [range, ...sentences.filter((sentence) => overlapsAny(sentence, [range]))];
-  const startIndex = Math.min(...coveredRanges.map((covered) => covered.startIndex));
-  const endIndex = Math.max(...coveredRanges.map((covered) => covered.endIndex));
+  const contextRange = {
+    startIndex: range.startIndex - MAX_CONTEXT_LENGTH,
+    endIndex: range.endIndex + MAX_CONTEXT_LENGTH,
+  };
+  const parts = sentences
+    .filter((sentence) => overlapsAny(sentence, [range]))
+    .flatMap((sentence) => [sentence, ...sentence.words])
+    .filter((part) => isInsideAny(part, [contextRange]));
   return {
-    startIndex: Math.max(startIndex, range.startIndex - MAX_CONTEXT_LENGTH),
-    endIndex: Math.min(endIndex, range.endIndex + MAX_CONTEXT_LENGTH),
+    startIndex: Math.min(range.startIndex, ...parts.map((part) => part.startIndex)),
+    endIndex: Math.max(range.endIndex, ...parts.map((part) => part.endIndex)),
   };
 }
 

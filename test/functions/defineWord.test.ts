@@ -35,6 +35,12 @@ it('caches the definition and nothing about the user', async () => {
   expect(snapshot.data()).toEqual(CANNED_DEFINITION);
 });
 
+it('keeps the first 10 synonyms', async () => {
+  const entry = { ...CANNED_DEFINITION, synonyms: [...'abcdefghijkl'] };
+
+  expect((await lookUpWord('city', { output: { entry } })).synonyms).toHaveLength(10);
+});
+
 it('reports a word that the model does not know', async () => {
   expect(await getOutcome(lookUpWord('citty', UNKNOWN_WORD_SCRIPT))).toBe('word-not-found');
 });

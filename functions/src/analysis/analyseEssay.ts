@@ -18,7 +18,7 @@ export async function analyseEssay(
   userId: string,
   { requestId, taskId, ...essay }: CallableRequest<'analyseEssay'>,
 ): Promise<CallableResponse<'analyseEssay'>> {
-  checkWordCount(countWords(essay.body));
+  assertWordCount(countWords(essay.body));
   const task = findTask(taskId);
   if (taskId && !task) throw new ServerError('invalid-request', `taskId ${taskId} is unknown`);
 
@@ -38,7 +38,7 @@ export async function analyseEssay(
   return { feedback: result, balanceTenths: profile.balanceTenths, level: profile.level };
 }
 
-function checkWordCount(wordCount: number): void {
+function assertWordCount(wordCount: number): void {
   if (wordCount >= MIN_ESSAY_WORDS && wordCount <= MAX_ESSAY_WORDS) return;
   throw new ServerError(
     wordCount < MIN_ESSAY_WORDS ? 'essay-too-short' : 'essay-too-long',

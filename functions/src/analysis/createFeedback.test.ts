@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import { EXAM_MODES } from '../../../src/domain/examModes';
 import { feedbackSchema } from '../../../src/domain/feedback';
 import { CANNED_ASSESSMENT } from '../../../test/fakes/cannedOutputs';
@@ -71,20 +73,48 @@ it('drops an invented correction', async () => {
 });
 
 it('keeps the first 10 weaknesses', async () => {
-  const weaknesses = Array(10).fill('A weakness.');
+  const weaknesses = times(10, (index) => `Weakness ${index}.`);
 
   expect((await getFeedback({ mode: 'toefl_ind' }, { weaknesses })).weaknesses).toHaveLength(10);
 });
 
 it('keeps the first 100 corrections', async () => {
   const body = 'Save the enviroment. '.repeat(101);
-  const corrections = Array(101).fill(SPELLING_CORRECTION);
+  const corrections = times(101, () => ({ ...SPELLING_CORRECTION }));
 
   expect((await getFeedback({ body }, { corrections })).corrections).toHaveLength(100);
 });
 
-it('rejects an assessment that lacks a criterion', async () => {
-  const criteria = { ...UNEVEN_CRITERIA, style: undefined };
+it.each([
+  ['an unknown category', { category: 'typo' }, { category: 'other' }],
+  ['an unknown type', { type: 'punctuation' }, { type: 'grammar' }],
+  ['no sentence', { sentence: null }, { original: 'enviroment' }],
+  ['a sentence too long to store', { sentence: 'a'.repeat(2001) }, { original: 'enviroment' }],
+])('keeps a correction with %s', async (_name, fields, expected) => {
+  const corrections = [{ ...SPELLING_CORRECTION, ...fields }];
+
+  expect((await getFeedback({}, { corrections })).corrections).toMatchObject([expected]);
+});
+
+it('drops only the correction that has no fix', async () => {
+  const corrections = [{ ...SPELLING_CORRECTION, fix: null }, SPELLING_CORRECTION];
+
+  const feedback = await getFeedback({}, { corrections });
+
+  expect(feedback.corrections).toMatchObject([{ fix: 'environment' }]);
+});
+
+it('drops blank and repeated comments', async () => {
+  const strengths = ['', ' ', 'A clear opinion.', 'A clear opinion.'];
+
+  expect((await getFeedback({}, { strengths })).strengths).toEqual(['A clear opinion.']);
+});
+
+it.each([
+  ['lacks a criterion', undefined],
+  ['gives a band in place of a score', { score: 6.5, comment: 'Style.' }],
+])('rejects an assessment that %s', async (_name, style) => {
+  const criteria = { ...UNEVEN_CRITERIA, style };
 
   await expect(getFeedback({}, { criteria })).rejects.toMatchObject({
     details: { reason: 'model-invalid-output' },

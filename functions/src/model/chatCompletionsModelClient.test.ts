@@ -46,6 +46,12 @@ describe('a successful call', () => {
     expect(await getFeedback([respondWithAssessment])).toMatchObject({ overall: 72 });
   });
 
+  it('reads JSON that is wrapped in a Markdown code block', async () => {
+    const content = ['```json', JSON.stringify(CANNED_ASSESSMENT), '```'].join('\n');
+
+    expect(await getFeedback([respondWithMessage({ content })])).toMatchObject({ overall: 72 });
+  });
+
   it('sends the key, the model name and a strict JSON schema', async () => {
     await getFeedback([respondWithAssessment]);
 

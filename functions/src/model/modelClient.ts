@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import uniq from 'lodash/uniq';
+import { z, type ZodType } from 'zod';
 
 import {
   definitionSchema,
@@ -11,6 +12,7 @@ import { commentSchema } from '../../../src/domain/feedback';
 import type { LanguageCode } from '../../../src/domain/languages';
 import {
   MAX_PROMPT_LENGTH,
+  MAX_SYNONYMS,
   MAX_TITLE_LENGTH,
   MAX_TUTOR_REPLY_LENGTH,
 } from '../../../src/domain/limits';
@@ -32,12 +34,36 @@ export interface AssessmentRequest {
   explanationLanguage?: LanguageCode;
 }
 
+/** Drops invalid, repeated and surplus items, so that one of them does not fail the whole output. */
+function createLenientListSchema<Item>(
+  itemSchema: ZodType<Item>,
+  maxLength = Infinity,
+): ZodType<Item[]> {
+  function filterItems(items: unknown): unknown {
+    if (!Array.isArray(items)) return items;
+    return uniq(items.filter((item) => itemSchema.safeParse(item).success)).slice(0, maxLength);
+  }
+  return z.preprocess(filterItems, z.array(itemSchema));
+}
+
+/** A fractional score is not rounded: it is usually a band, such as 6.5, on another scale. */
 const criterionSchema = z.object({ comment: commentSchema, score: scoreSchema });
-const { sentence, original, fix, type, category, explanation } = proposedCorrectionSchema.shape;
+const commentListSchema = createLenientListSchema(z.string().trim().pipe(commentSchema));
+
+const { original, fix, type, category, explanation } = proposedCorrectionSchema.shape;
+const modelCorrectionSchema = z.object({
+  /** Any length is valid, because locateCorrections replaces it with the essay's own text. */
+  sentence: z.string().catch(''),
+  original,
+  fix,
+  type: type.catch('grammar'),
+  category: category.catch('other'),
+  explanation,
+});
 
 /** A model writes fields in schema order, so evidence comes before the judgement based on it. */
 export const assessmentSchema = z.object({
-  corrections: z.array(z.object({ sentence, original, fix, type, category, explanation })),
+  corrections: createLenientListSchema(modelCorrectionSchema),
   criteria: z.object({
     content: criterionSchema,
     structure: criterionSchema,
@@ -45,10 +71,10 @@ export const assessmentSchema = z.object({
     grammar: criterionSchema,
     style: criterionSchema,
   }),
-  strengths: z.array(commentSchema),
-  weaknesses: z.array(commentSchema),
+  strengths: commentListSchema,
+  weaknesses: commentListSchema,
   /** Ordered by effect on the score, largest first. */
-  suggestions: z.array(commentSchema),
+  suggestions: commentListSchema,
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
 
@@ -78,9 +104,11 @@ export interface DefinitionRequest {
   word: string;
 }
 
+const synonyms = createLenientListSchema(definitionSchema.shape.synonyms.element, MAX_SYNONYMS);
+
 export const wordLookupSchema = z.object({
   /** Null when `word` is not an English word. */
-  entry: definitionSchema.nullable(),
+  entry: definitionSchema.extend({ synonyms }).nullable(),
 });
 export type WordLookup = z.infer<typeof wordLookupSchema>;
 

@@ -20,8 +20,8 @@ describe.each([
     expect(toStrictJsonSchema(jsonSchema)).toEqual(jsonSchema);
   });
 
-  it('has no range keywords or references', () => {
-    expect(JSON.stringify(jsonSchema)).not.toMatch(/"(min|max|\$)\w+":/);
+  it('has no ranges, defaults or references', () => {
+    expect(JSON.stringify(jsonSchema)).not.toMatch(/"(min|max|default|\$)\w*":/);
   });
 });
 

@@ -10,6 +10,7 @@ import {
 
 /** Some servers reject these and others ignore them, so the instructions state the limits. */
 const UNPORTABLE_KEYWORDS = [
+  'default',
   'minimum',
   'maximum',
   'minLength',

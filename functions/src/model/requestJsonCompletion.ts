@@ -57,8 +57,10 @@ function parseCompletion({ choices: [choice] }: OpenAI.ChatCompletion): unknown 
   if (choice?.finish_reason === 'length') {
     throw new ServerError('model-invalid-output', 'the completion reached its token limit');
   }
+  const content = choice?.message.content ?? '';
   try {
-    return JSON.parse(choice?.message.content ?? '');
+    // A server that does not enforce the schema lets the model wrap the object in Markdown.
+    return JSON.parse(content.slice(content.indexOf('{'), content.lastIndexOf('}') + 1));
   } catch {
     throw new ServerError('model-invalid-output', 'the completion content is not JSON');
   }

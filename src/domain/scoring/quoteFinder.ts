@@ -1,12 +1,13 @@
 import type { TextRange } from '../text/textRange';
-import { APOSTROPHES, HYPHENS, INVISIBLE_CHARACTERS } from '../text/wordPattern';
+import { APOSTROPHES } from '../text/wordPattern';
 
 /** The differences that a model introduces when it copies text. */
 const FOLDING_RULES: [pattern: RegExp, replacement: string][] = [
-  [new RegExp(`[${INVISIBLE_CHARACTERS}]`, 'g'), ''],
+  [/\p{Format}/gu, ''],
   [new RegExp(`[${APOSTROPHES}]`), "'"],
-  [new RegExp(`[${HYPHENS}]`), '-'],
+  [/\p{Dash_Punctuation}/u, '-'],
   [/[“”„]/, '"'],
+  [/…/, '...'],
   [/\s+/, ' '],
 ];
 
@@ -24,7 +25,7 @@ export type QuoteFinder = (quote: string) => TextRange[];
 
 /**
  * The finder returns each occurrence in `text` that neither starts nor ends between two letters.
- * Case must match; the kind of whitespace, apostrophe, quotation mark or accent encoding need not.
+ * Case must match; the kind of whitespace, dash, quotation mark or accent encoding need not.
  */
 export function createQuoteFinder(text: string): QuoteFinder {
   const foldedText = foldText(text);
