@@ -52,6 +52,7 @@ async function buyProduct(productId: string, accountToken: string): Promise<Stor
     productId,
     quantity: 1,
     state,
+    isTest: false,
     accountToken,
   };
   const transaction = { id, productId, receipt: JSON.stringify(record) };

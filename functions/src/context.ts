@@ -16,6 +16,9 @@ export const RATE_LIMITS = {
   promptsPerDay: DAILY_PROMPT_LIMIT,
   definitionsPerDay: 100,
   reportsPerHour: 10,
+  /** Enough for a reviewer to buy every pack twice. */
+  testCreditsPerAccountPerDay: 300,
+  testCreditsPerProjectPerDay: 1000,
 };
 
 /**

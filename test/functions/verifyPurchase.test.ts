@@ -122,11 +122,11 @@ describe("after the buyer's account is deleted", () => {
     expect(response).toEqual({ outcome: 'duplicate', creditedTenths: 0, balanceTenths: 30 });
   });
 
-  it('reports an unused receipt as revoked', async () => {
+  it('credits an unused receipt to the account that sends it', async () => {
     const buyer = await createUser();
     const request = await buildPurchaseRequest(buyer);
     await callFunction('deleteAccount', {}, buyer);
 
-    await expectRefusal(request, 'receipt-revoked');
+    expect((await verifyPurchase(request)).balanceTenths).toBe(130);
   });
 });

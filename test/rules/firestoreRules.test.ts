@@ -23,6 +23,7 @@ const SERVER_ONLY_PATHS = [
   'profiles/owner/quotas/prompts',
   'profiles/owner/reports/report-1',
   'definitions/city',
+  'quotas/testCredits',
   'receipts/receipt-1',
   'signInCodes/hash-1',
   'signInCounters/hash-1',

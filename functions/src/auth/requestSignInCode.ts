@@ -50,7 +50,7 @@ function storeCode(
 
   return context.firestore.runTransaction(async (transaction) => {
     const now = context.getNow();
-    checkResendDelay(await readSignInCode(transaction, codeRef), now);
+    assertResendAllowed(await readSignInCode(transaction, codeRef), now);
     const addressCounter = await transaction.get(getCounterRef(context, email));
     const ipCounter = await transaction.get(getCounterRef(context, ipAddress));
 
@@ -65,7 +65,7 @@ function storeCode(
   });
 }
 
-function checkResendDelay(previousCode: SignInCodeRecord | undefined, now: number): void {
+function assertResendAllowed(previousCode: SignInCodeRecord | undefined, now: number): void {
   if (!previousCode) return;
   const retryAt = previousCode.sentAt + SIGN_IN_RESEND_SECONDS * millisecondsInSecond;
   if (now < retryAt) {

@@ -18,6 +18,7 @@ const PURCHASE = {
   productId: 'credits_30',
   quantity: 2,
   state: 'purchased',
+  isTest: false,
   accountToken: '3f0c6a52-7c1e-4b8a-9d55-0a1b2c3d4e5f',
 };
 
@@ -45,8 +46,12 @@ function verifyReceipt(receipt) {
   return createAppStoreReceiptVerifier(SETTINGS, trust).verifyReceipt(receipt, 'credits_30');
 }
 
-it.each(['Production', 'Sandbox'])('reads a transaction signed in %s', async (environment) => {
-  expect(await verifyReceipt(signReceipt({ environment }))).toEqual(PURCHASE);
+it('reads a production transaction', async () => {
+  expect(await verifyReceipt(signReceipt())).toEqual(PURCHASE);
+});
+
+it('reads a sandbox transaction as a test purchase', async () => {
+  expect((await verifyReceipt(signReceipt({ environment: 'Sandbox' }))).isTest).toBe(true);
 });
 
 it('reports a refunded transaction as revoked', async () => {

@@ -48,6 +48,7 @@ export function createAppStoreReceiptVerifier(
         productId: transaction.productId,
         quantity: transaction.quantity,
         state: transaction.revocationDate === undefined ? 'purchased' : 'revoked',
+        isTest: transaction.environment === Environment.SANDBOX,
         accountToken: transaction.appAccountToken,
       });
     },

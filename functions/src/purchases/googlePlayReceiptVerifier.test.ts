@@ -42,8 +42,15 @@ it('reads a completed purchase', async () => {
     productId: 'credits_30',
     quantity: 3,
     state: 'purchased',
+    isTest: false,
     accountToken: 'account-token',
   });
+});
+
+it("reads a licence tester's purchase as a test purchase", async () => {
+  const body = { purchaseState: 0, purchaseType: 0 };
+
+  expect((await verifyWithResponse({ body })).isTest).toBe(true);
 });
 
 it('reads an absent quantity as 1', async () => {

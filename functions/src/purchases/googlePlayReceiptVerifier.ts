@@ -11,6 +11,7 @@ import {
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const REQUEST_TIMEOUT_MS = 15_000;
+const TEST_PURCHASE_TYPE = 0;
 
 const PURCHASE_STATES = new Map<unknown, VerifiedPurchase['state']>([
   [0, 'purchased'],
@@ -40,6 +41,7 @@ export function createGooglePlayReceiptVerifier(
         productId: data.productId ?? productId,
         quantity: data.quantity ?? 1,
         state: PURCHASE_STATES.get(data.purchaseState),
+        isTest: data.purchaseType === TEST_PURCHASE_TYPE,
         accountToken: data.obfuscatedExternalAccountId,
       });
     },

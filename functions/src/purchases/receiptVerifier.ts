@@ -11,6 +11,8 @@ const verifiedPurchaseSchema = z.object({
   productId: z.string(),
   quantity: z.int().min(1),
   state: z.enum(['purchased', 'pending', 'revoked']),
+  /** True in Apple's sandbox and for a Play licence tester, where no money is paid. */
+  isTest: z.boolean(),
   /** Absent when the purchase began outside the app, as a promo code does. */
   accountToken: z.string().toLowerCase().nullish(),
 });

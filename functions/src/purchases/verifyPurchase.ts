@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import { writeLedgerEntry } from '../credits/ledger';
 import { runProfileTransaction } from '../profile/profileStore';
 import { ServerError } from '../serverError';
+import { countTestCredits } from './countTestCredits';
 import type { StoreName, VerifiedPurchase } from './receiptVerifier';
 
 export async function verifyPurchase(
@@ -28,9 +29,10 @@ export async function verifyPurchase(
     if ((await transaction.get(receiptRef)).exists) {
       return { outcome: 'duplicate', creditedTenths: 0, balanceTenths: profile.balanceTenths };
     }
-    await assertBuyer(context, purchase, profile);
+    await assertNoOtherBuyer(context, purchase, profile);
 
     const creditedTenths = pack.creditTenths * purchase.quantity;
+    if (purchase.isTest) await countTestCredits(context, transaction, userId, creditedTenths);
     transaction.create(receiptRef, { store, productId, createdAt: context.getNow() });
     const { balanceTenths } = writeLedgerEntry(context, transaction, profile, {
       deltaTenths: creditedTenths,
@@ -62,7 +64,8 @@ function assertPaid({ productId, state }: VerifiedPurchase, expectedProductId: s
   if (state === 'revoked') throw new ServerError('receipt-revoked', 'the purchase was revoked');
 }
 
-async function assertBuyer(
+/** A promo code, or a payment whose account is deleted, goes to the first account that sends it. */
+async function assertNoOtherBuyer(
   { firestore }: ServerContext,
   { accountToken }: VerifiedPurchase,
   profile: Profile,
@@ -73,8 +76,7 @@ async function assertBuyer(
     .collection(PROFILES_COLLECTION)
     .where('purchaseAccountToken', '==', accountToken)
     .get();
-  // The app finishes a revoked purchase. Left unfinished, it would block that pack on the phone.
-  if (buyers.empty)
-    throw new ServerError('receipt-revoked', 'the account of accountToken is deleted');
-  throw new ServerError('receipt-wrong-account', 'accountToken belongs to another account');
+  if (!buyers.empty) {
+    throw new ServerError('receipt-wrong-account', 'accountToken belongs to another account');
+  }
 }

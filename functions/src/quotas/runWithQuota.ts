@@ -1,6 +1,12 @@
 import type { ServerContext } from '../context';
 import { getProfileRef, runProfileTransaction } from '../profile/profileStore';
-import { decrementCounter, incrementCounter, type Usage, type UsageLimit } from './usageCounter';
+import {
+  decrementCounter,
+  incrementCounter,
+  QUOTAS_COLLECTION,
+  type Usage,
+  type UsageLimit,
+} from './usageCounter';
 
 interface Quota extends UsageLimit {
   name: 'prompts' | 'definitions' | 'reports';
@@ -16,7 +22,7 @@ export async function runWithQuota<Result>(
   quota: Quota,
   run: (usage: Usage) => Promise<Result>,
 ): Promise<Result> {
-  const counterRef = getProfileRef(context, userId).collection('quotas').doc(quota.name);
+  const counterRef = getProfileRef(context, userId).collection(QUOTAS_COLLECTION).doc(quota.name);
   const usage = await runProfileTransaction(context, userId, async (transaction) =>
     incrementCounter(transaction, await transaction.get(counterRef), quota, context.getNow()),
   );

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { countSchema } from '../../../src/domain/primitives';
 import { ServerError } from '../serverError';
 
+export const QUOTAS_COLLECTION = 'quotas';
+
 /** Periods are aligned to the Unix epoch, so a day ends at 00:00 UTC. */
 const PERIODS = {
   hour: { durationMs: millisecondsInHour, errorReason: 'rate-limited' },
@@ -23,16 +25,17 @@ export interface Usage {
   resetsAt: number;
 }
 
-/** Counts one use in `counter`, which `transaction` has read, or throws when none is left. */
+/** Adds `amount` to `counter`, which `transaction` has read. Throws if that exceeds `maxCount`. */
 export function incrementCounter(
   transaction: Transaction,
   counter: DocumentSnapshot,
   { maxCount, period }: UsageLimit,
   now: number,
+  amount = 1,
 ): Usage {
   const { durationMs, errorReason } = PERIODS[period];
   const resetsAt = (Math.floor(now / durationMs) + 1) * durationMs;
-  const count = readCount(counter, resetsAt) + 1;
+  const count = readCount(counter, resetsAt) + amount;
   if (count > maxCount) {
     const message = `the limit of ${maxCount} per ${period} is reached`;
     throw new ServerError(errorReason, message, { retryAt: resetsAt });

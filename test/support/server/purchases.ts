@@ -15,6 +15,7 @@ export async function buildPurchaseRequest(
     productId: 'credits_10',
     quantity: 1,
     state: 'purchased',
+    isTest: false,
     accountToken: (await getProfile(buyer, context)).purchaseAccountToken,
     ...fields,
   };
