@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
+import { pressButton } from '../support/browser/pressButton';
 import { openSignIn, requestCode } from '../support/browser/signIn';
 import { createEmail } from '../support/server/accounts';
 
@@ -7,9 +8,9 @@ test('onboarding', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Next' })).toBeVisible();
   await captureScreen(page, 'onboarding-1');
-  await page.getByRole('button', { name: 'Next' }).click();
+  await pressButton(page, 'Next');
   await captureScreen(page, 'onboarding-2');
-  await page.getByRole('button', { name: 'Next' }).click();
+  await pressButton(page, 'Next');
   await captureScreen(page, 'onboarding-3');
 });
 
@@ -17,7 +18,7 @@ test('sign-in', async ({ page, context }) => {
   await openSignIn(page);
   await captureScreen(page, 'sign-in');
 
-  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await pressButton(page, 'Email me a code');
   await context.setOffline(true);
   await expect(page.getByText("You're offline")).toBeVisible();
   await captureScreen(page, 'sign-in-errors');

@@ -27,6 +27,8 @@ export function CodeInput({ code, onChangeCode }: CodeInputProps): ReactElement 
       <TextInput
         aria-label="Sign-in code"
         value={code}
+        // A tap would otherwise move the invisible caret in between the digits.
+        selection={{ start: code.length, end: code.length }}
         onChangeText={(text) => onChangeCode(extractSignInCode(text))}
         inputMode="numeric"
         autoComplete="one-time-code"

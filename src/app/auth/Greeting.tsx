@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 interface GreetingProps {
@@ -11,9 +12,10 @@ interface GreetingProps {
 
 export function Greeting({ title, message }: GreetingProps): ReactElement {
   const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
   return (
-    <View style={[styles.greeting, !isShortScreen && styles.spacious]}>
-      <Text role="heading" variant={isShortScreen ? 'title' : 'display'} color="onGradient">
+    <View style={[styles.greeting, !isCompact && styles.regularPadding]}>
+      <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onGradient">
         {title}
       </Text>
       <Text color="onGradient">{message}</Text>
@@ -23,5 +25,5 @@ export function Greeting({ title, message }: GreetingProps): ReactElement {
 
 const styles = StyleSheet.create({
   greeting: { gap: 8, paddingTop: 8 },
-  spacious: { paddingTop: 40, paddingBottom: 12 },
+  regularPadding: { paddingTop: 40, paddingBottom: 12 },
 });

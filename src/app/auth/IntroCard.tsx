@@ -1,6 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Greeting } from './Greeting';
 
@@ -12,10 +14,12 @@ interface IntroCardProps {
 
 export function IntroCard({ title, message, Picture }: IntroCardProps): ReactElement {
   const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
+  useAnnouncement(`${title}. ${message}`);
   return (
     <>
-      <View aria-hidden style={[styles.stage, isShortScreen && styles.shortStage]}>
-        <View style={[styles.picture, isShortScreen && styles.smallPicture]}>
+      <View aria-hidden style={[styles.pictureArea, isCompact && styles.shortPictureArea]}>
+        <View style={[styles.picture, isCompact && styles.smallPicture]}>
           <Picture />
         </View>
       </View>
@@ -25,8 +29,8 @@ export function IntroCard({ title, message, Picture }: IntroCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 260, alignItems: 'center', justifyContent: 'center' },
-  shortStage: { minHeight: 200 },
+  pictureArea: { flexGrow: 1, minHeight: 260, alignItems: 'center', justifyContent: 'center' },
+  shortPictureArea: { minHeight: 200 },
   picture: { position: 'absolute', width: 320 },
   smallPicture: { transform: [{ scale: 0.78 }] },
 });

@@ -9,12 +9,9 @@ import { IconSquare } from '../../components/ui/IconSquare';
 import { ScoreRing } from '../../components/ui/ScoreRing';
 import { Text } from '../../components/ui/Text';
 import { LIGHT_COLORS, type Tone } from '../../constants/colors';
+import { Handwriting } from './Handwriting';
 
-const HANDWRITING_LINES = [
-  'M26 34q4-16 8 0t8-2t8 0t8 0m12 2q2-26 6 0t8-2t8 0t8 0t8 0m12 2q4-14 8 0t8 0m12 0q2-24 6 0t8-2t8 0t8 0t8 0t8 0m12 2q4-14 8 0t8 0t8 0',
-  'M26 68q2-24 6 0t8-2t8 0m12 2q4-14 8 0t8-2t8 0t8 0t8 0t8 0t8 0m12 2q2-26 6 0t8-2t8 0t8 0m12 2q4-14 8 0t8 0t8-2t8 0t8 0',
-  'M26 102q4-14 8 0t8-2t8 0t8 0t8 0m12 2q2-24 6 0t8-2t8 0m12 2q4-14 8 0t8 0t8-2t8 0',
-];
+const RULED_LINES = 'M14 40h222M14 72h222M14 104h222';
 const SCAN_CORNERS =
   'M3 26V13Q3 3 13 3h13M224 3h13q10 0 10 10v13M247 104v13q0 10-10 10h-13M26 127H13q-10 0-10-10v-13';
 const PROGRESS_LINE = 'M4 96L44 88L84 92L124 62L164 54L204 34L240 12';
@@ -24,9 +21,10 @@ export function FeedbackPicture(): ReactElement {
     <>
       <Card style={styles.page}>
         <Text variant="essay" allowFontScaling={false}>
-          Many students <Mark tone="warning" text="believes" /> that studying abroad is a{' '}
-          <Mark tone="violet" text="very good" /> way to <Mark tone="danger" text="recieve" /> a
-          broader education.
+          Many students <Mark tone="warning" text="believes" /> that{'\n'}
+          travel is a <Mark tone="violet" text="very good" /> way{'\n'}
+          to <Mark tone="danger" text="recieve" /> a broader{'\n'}
+          education.
         </Text>
       </Card>
       <Card style={styles.callout}>
@@ -41,8 +39,11 @@ export function ScanPicture(): ReactElement {
   return (
     <>
       <Card style={styles.page}>
-        <Svg width={250} height={130} fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path d={HANDWRITING_LINES.join('')} stroke={LIGHT_COLORS.info} strokeWidth={2} />
+        <Svg width={250} height={144} fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <Path d={RULED_LINES} stroke={LIGHT_COLORS.border} />
+          <Handwriting text="learning a language" x={14} baselineY={38} />
+          <Handwriting text="let me imagine" x={14} baselineY={70} />
+          <Handwriting text="another home" x={14} baselineY={102} />
           <Path d={SCAN_CORNERS} stroke={LIGHT_COLORS.accent} strokeWidth={4} />
         </Svg>
       </Card>

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { LIGHT_COLORS } from '../../constants/colors';
 import { GAP, RADII } from '../../constants/layout';
 import type { ScreenProps } from '../navigation/routes';
+import { useAndroidBackHandler } from '../navigation/useAndroidBackHandler';
 import { IntroCard } from './IntroCard';
 import { FeedbackPicture, PracticePicture, ScanPicture } from './IntroPictures';
 import { SignedOutScreen } from './SignedOutScreen';
@@ -73,6 +74,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         </>
       }
     >
+      {cardIndex > 0 && <AndroidBackHandler onBack={() => moveCard(-1)} />}
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.card}>
           <Animated.View key={cardIndex} entering={FadeIn} style={styles.card}>
@@ -82,6 +84,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       </GestureDetector>
     </SignedOutScreen>
   );
+}
+
+function AndroidBackHandler({ onBack }: { onBack: () => void }): null {
+  useAndroidBackHandler(onBack);
+  return null;
 }
 
 function PageDots({ selectedIndex }: { selectedIndex: number }): ReactElement {

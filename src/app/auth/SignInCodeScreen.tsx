@@ -5,6 +5,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_RESEND_SECONDS } from '../../domain/limits';
 import { signInWithEmailCode } from '../../firebase/auth';
+import { getErrorReason } from '../../firebase/callError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { requestSignInCode } from '../../state/signIn';
@@ -21,7 +22,15 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const [hasResent, setHasResent] = useState(false);
   const resendSeconds = useSecondsUntil(sentAt + SIGN_IN_RESEND_SECONDS * 1000);
 
-  const verification = useAsyncAction((typedCode: string) => signInWithEmailCode(email, typedCode));
+  const verification = useAsyncAction(async (typedCode: string) => {
+    try {
+      await signInWithEmailCode(email, typedCode);
+    } catch (error) {
+      // Full boxes accept no typing, paste or autofill.
+      if (getErrorReason(error) === 'code-incorrect') setCode('');
+      throw error;
+    }
+  });
   const resend = useAsyncAction(async () => {
     verification.clearError();
     await requestSignInCode(email);
@@ -35,6 +44,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
     setCode(typedCode);
     setHasResent(false);
     verification.clearError();
+    resend.clearError();
     if (typedCode.length === SIGN_IN_CODE_LENGTH) verification.run(typedCode);
   }
 

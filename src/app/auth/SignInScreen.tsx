@@ -34,6 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   function changeEmail(text: string): void {
     setTypedEmail(text);
     setIsEmailInvalid(false);
+    codeRequest.clearError();
   }
 
   return (
@@ -60,7 +61,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         enterKeyHint="send"
       />
       {isEmailInvalid && <Notice message="Enter an email address like you@example.com." />}
-      <ErrorNotice error={codeRequest.error} />
+      {isOnline && <ErrorNotice error={codeRequest.error} />}
       <OfflineNotice detail="Connect to sign in. The puzzles still work." />
       <Button
         label="Email me a code"
