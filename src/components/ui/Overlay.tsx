@@ -1,6 +1,9 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../constants/typography';
+import { MaxFontScaleContext } from './Text';
+
 interface OverlayProps {
   /** The accessible name. */
   label: string;
@@ -25,7 +28,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       onRequestClose={onClose}
     >
       <View collapsable={false} onAccessibilityEscape={onClose} style={styles.fill}>
-        {children}
+        {/* A header's button can own the overlay, which must not inherit the header's lower limit. */}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
     </Modal>
   );

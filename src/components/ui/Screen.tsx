@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,14 +36,9 @@ export function Screen({
     >
       {header}
       {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <ScrollingContent scrollRef={scrollRef} paddingBottom={paddingBottom}>
           {children}
-        </ScrollView>
+        </ScrollingContent>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -52,7 +47,36 @@ export function Screen({
   );
 }
 
+interface ScrollingContentProps extends Pick<ScreenProps, 'scrollRef' | 'children'> {
+  paddingBottom: number;
+}
+
+/** A line separates the content from the header once it has scrolled under it. */
+function ScrollingContent({
+  scrollRef,
+  paddingBottom,
+  children,
+}: ScrollingContentProps): ReactElement {
+  const colors = useColors();
+  const [isScrolled, setIsScrolled] = useState(false);
+  return (
+    <View style={styles.fill}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > GAP)}
+        scrollEventThrottle={16}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+      {isScrolled && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  divider: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, height: 1 },
   content: { flexGrow: 1, gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
 });
