@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '../components/ui/EmptyState';
@@ -13,16 +14,16 @@ const FAILURES = {
   },
   'storage-failed': {
     title: 'We cannot open your essays',
-    message:
-      'Nothing was deleted. Free some space on your phone, then close Greenpen and open it again.',
+    message: 'Nothing was deleted. Free some space on your phone, then try again.',
+    action: { label: 'Try again', onPress: () => void reloadAppAsync() },
   },
 };
 
-export function StartupScreen({
-  status,
-}: {
+interface StartupScreenProps {
   status: 'loading' | keyof typeof FAILURES;
-}): ReactElement {
+}
+
+export function StartupScreen({ status }: StartupScreenProps): ReactElement {
   return (
     <Screen header={<Header />}>
       {status === 'loading' ? (
