@@ -2,6 +2,7 @@ import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import { exportBackupFile, importBackupFile, openBackupScreen } from '../support/browser/backup';
 import { captureScreen } from '../support/browser/captureScreen';
 import { test } from '../support/browser/fixtures';
+import { pressButton } from '../support/browser/pressButton';
 import { signUp } from '../support/browser/signIn';
 import { seedRecords } from '../support/browser/storage';
 
@@ -17,13 +18,13 @@ const DESTINATIONS = [
 
 test('settings', async ({ page }) => {
   await signUp(page);
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await captureScreen(page, 'settings');
 
   for (const { name, openLabel, closeLabel } of DESTINATIONS) {
-    await page.getByRole('button', { name: openLabel }).click();
+    await pressButton(page, openLabel);
     await captureScreen(page, name);
-    await page.getByRole('button', { name: closeLabel, exact: true }).click();
+    await pressButton(page, closeLabel);
   }
 });
 
@@ -32,8 +33,8 @@ test('personal dictionary', async ({ page }) => {
   await seedRecords(page, {
     preferences: { ...DEFAULT_PREFERENCES, personalWords: ['jollof', 'hygge', 'tuktuk'] },
   });
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^My words/ }).click();
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^My words/);
   await captureScreen(page, 'settings-words');
 });
 
@@ -56,6 +57,6 @@ test('licences', async ({ page }) => {
   }
   await captureScreen(page, 'licences');
 
-  await page.getByRole('button', { name: /^Spelling dictionary/ }).click();
+  await pressButton(page, /^Spelling dictionary/);
   await captureScreen(page, 'licence-text');
 });

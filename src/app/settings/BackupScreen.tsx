@@ -28,8 +28,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   return (
     <Screen header={<Header title="Backup" onBack={navigation.goBack} />}>
       <Text color="textSecondary">
-        Your essays are only on this phone and in its own backup. Use a file to move them to a new
-        phone.
+        Greenpen keeps your essays on this phone, not on our server. Use a backup file to move them
+        to a new phone.
       </Text>
       <BackupCard
         icon={<IconSquare icon="upload" />}
@@ -56,6 +56,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         <Button
           label="Import a backup"
           variant="secondary"
+          isDisabled={exportAction.isRunning}
           isLoading={importAction.isRunning}
           onPress={importAction.run}
         />

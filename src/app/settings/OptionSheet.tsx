@@ -7,7 +7,7 @@ import { Text } from '../../components/ui/Text';
 interface OptionSheetProps<Value> {
   title: string;
   description?: string;
-  options: { value: Value; title: string; subtitle?: string }[];
+  options: { value: Value; title: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -30,12 +30,12 @@ export function OptionSheet<Value>({
     <Sheet title={title} onClose={onClose}>
       {description !== undefined && <Text color="textSecondary">{description}</Text>}
       <RowList>
-        {options.map(({ value, ...texts }) => (
+        {options.map((option) => (
           <ListRow
-            key={texts.title}
-            {...texts}
-            isSelected={value === selectedValue}
-            onPress={() => selectValue(value)}
+            key={option.title}
+            title={option.title}
+            isSelected={option.value === selectedValue}
+            onPress={() => selectValue(option.value)}
           />
         ))}
       </RowList>

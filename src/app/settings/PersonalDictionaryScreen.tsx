@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import without from 'lodash/without';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
@@ -48,6 +49,7 @@ function WordList({ words }: { words: string[] }): ReactElement {
                 label={`Remove ${word}`}
                 color="textSecondary"
                 onPress={() => updatePreferences({ personalWords: without(words, word) })}
+                style={styles.remove}
               />
             }
           />
@@ -56,3 +58,7 @@ function WordList({ words }: { words: string[] }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  remove: { marginVertical: -8 },
+});

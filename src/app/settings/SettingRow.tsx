@@ -5,14 +5,14 @@ import { Icon, type IconName } from '../../components/ui/Icon';
 import { ListRow, RowCard } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/ThemeProvider';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 
-export function SettingGroup({
-  title,
-  children,
-}: {
+interface SettingGroupProps {
   title: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function SettingGroup({ title, children }: SettingGroupProps): ReactElement {
   return (
     <>
       <Text role="heading" variant="caption" color="textSecondary" style={styles.groupTitle}>
@@ -31,18 +31,22 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ icon, title, value, onPress }: SettingRowProps): ReactElement {
+  const isValueBelowTitle = useIsLargeText();
   return (
     <ListRow
       title={title}
+      subtitle={isValueBelowTitle ? value : undefined}
       accessibilityLabel={value ? `${title}: ${value}` : title}
       leading={<Icon name={icon} color="primary" />}
       trailing={
-        <>
-          <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
-            {value}
-          </Text>
-          <Icon name="chevron-right" color="textSecondary" />
-        </>
+        !isValueBelowTitle && (
+          <>
+            <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
+              {value}
+            </Text>
+            <Icon name="chevron-right" color="textSecondary" />
+          </>
+        )
       }
       onPress={onPress}
     />
@@ -66,7 +70,9 @@ export function SwitchRow({ icon, title, subtitle, isOn, onChange }: SwitchRowPr
       leading={<Icon name={icon} color="primary" />}
       trailing={
         <Switch
-          aria-label={title}
+          accessible
+          // Unlike View, Switch does not translate `aria-label` for its native view.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           thumbColor={colors.onGradient}

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { updateDoc } from 'firebase/firestore/lite';
+import { Appearance } from 'react-native';
 
 import { rejectWithNetworkError, stubCallable } from '../../../test/fakes/fakeFirebase';
 import { buildEssay, buildProfile } from '../../../test/fixtures/records';
@@ -41,6 +42,24 @@ it('stores the appearance for the device', async () => {
   await chooseOption(/^Appearance/, 'Dark');
 
   expect(await storedAppearance.read('device')).toBe('dark');
+});
+
+describe('the colour scheme of native views', () => {
+  beforeEach(async () => {
+    jest.spyOn(Appearance, 'setColorScheme');
+    await renderApp({ route: 'Settings' });
+    await chooseOption(/^Appearance/, 'Dark');
+  });
+
+  it('follows the chosen appearance', () => {
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  it("returns to the system's for Automatic", async () => {
+    await chooseOption(/^Appearance/, 'Automatic');
+
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('unspecified');
+  });
 });
 
 it('withdraws consent to the AI service', async () => {
