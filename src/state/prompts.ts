@@ -26,7 +26,7 @@ export async function generatePrompt(
       request,
     );
     cacheQuota(userId, { remainingCount, resetsAt });
-    return { ...prompt, mode: request.mode };
+    return { ...prompt, ...request };
   } catch (error) {
     const details = error instanceof CallError ? error.details : undefined;
     if (details?.reason === 'daily-limit-reached' && details.retryAt !== undefined) {

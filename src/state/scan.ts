@@ -4,8 +4,11 @@ import { create } from 'zustand';
 
 import { loadDictionary } from '../content/dictionary';
 import { buildPageText } from '../domain/ocr/buildScannedText';
-import { preparePhoto, type Photo } from '../services/photos';
+import type { SavedScanPage } from '../domain/ocr/savedScanPage';
+import { preparePhoto, recoverPickedPhotos, type Photo } from '../services/photos';
 import { getServices } from '../services/services';
+import { getUserScope } from '../storage/keys';
+import { storedScanPages } from '../storage/scanRecords';
 import { runInBackground } from './runInBackground';
 
 export interface ScanPage {
@@ -55,14 +58,36 @@ export function removePage(pageId: string): void {
   useScanStore.setState(({ pages }) => ({ pages: pages.filter((page) => page.id !== pageId) }));
 }
 
-/** Forgets the pages, and deletes their photos once the reading in progress has ended. */
-export function endScan(): void {
+/** Stores the pages that have text, for `restoreScan`. */
+export function saveScan(userId: string): Promise<void> {
+  const savedPages = useScanStore
+    .getState()
+    .pages.flatMap(({ photo, text, isEdited }) => (photo && text ? { photo, text, isEdited } : []));
+  return storedScanPages.write(getUserScope(userId), savedPages);
+}
+
+/** Restores the saved pages, then any photos chosen as the app was killed. Returns the page count. */
+export async function restoreScan(userId: string): Promise<number> {
+  const savedPages = (await storedScanPages.read(getUserScope(userId))) ?? [];
+  useScanStore.setState(({ pages }) => ({ pages: [...savedPages.map(restorePage), ...pages] }));
+  const recoveredUris = await recoverPickedPhotos();
+  addPages(recoveredUris);
+  return savedPages.length + recoveredUris.length;
+}
+
+/** Discards the pages, and deletes their photos once the reading in progress has ended. */
+export function endScan(userId: string): void {
   useScanStore.setState({ pages: [] });
+  runInBackground(storedScanPages.remove(getUserScope(userId)));
   runInBackground(photoMutex.runExclusive(getServices().deleteCachedPhotos));
 }
 
 function createPage(sourceUri: string, rotationDegrees: number): ScanPage {
   return { id: uniqueId('page-'), sourceUri, rotationDegrees, status: 'reading', text: '' };
+}
+
+function restorePage(savedPage: SavedScanPage): ScanPage {
+  return { ...createPage(savedPage.photo.uri, 0), ...savedPage, status: 'read' };
 }
 
 function queueReading(page: ScanPage): void {

@@ -95,3 +95,27 @@ test('a blank page gets the no-text message', async ({ page }) => {
 
   await expect(page.getByText('No text recognised, try better light.')).toBeVisible();
 });
+
+test.describe('after a restart during the review', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.getByRole('button', { name: 'Scan' }).click();
+    await chooseFromGallery(page, [await createPagePhoto(page, ['Modem cities grovv.'])]);
+    await getScannedText(page).fill('Modern cities grow.');
+    await page.reload();
+    await page.getByRole('button', { name: 'Scan' }).click();
+  });
+
+  test('the corrected text is restored', async ({ page }) => {
+    await expect(getScannedText(page)).toHaveValue('Modern cities grow.');
+  });
+
+  test('a discarded scan is not restored again', async ({ page }) => {
+    await expect(getScannedText(page)).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Discard' }).click();
+
+    await page.getByRole('button', { name: 'Scan' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Scan your essay' })).toBeVisible();
+  });
+});

@@ -2,6 +2,7 @@ import { TRANSPORT_ESSAY } from '../fixtures/essays';
 import { buildAnalysedEssay } from '../fixtures/records';
 import {
   analyseEssay,
+  getAnalyseButton,
   getCaretIndex,
   getEssayInput,
   getMark,
@@ -92,6 +93,23 @@ test("a revision's corrections stay anchored through typing and a restart", asyn
   await page.getByRole('button', { name: 'Accept' }).click();
 
   await expect(getEssayInput(page)).toHaveValue(/^Cars are everywhere\. .*tickets is a big/s);
+});
+
+test('a double tap on the last Accept does not press Analyse on a small phone', async ({
+  page,
+}) => {
+  await signUp(page);
+  await seedEssays(page, [buildAnalysedEssay()]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openFromHistory(page, 'Free public transport');
+  await page.getByRole('button', { name: 'Revise' }).click();
+  await page.getByRole('button', { name: 'Show 2 corrections' }).click();
+  await page.getByRole('button', { name: 'Accept' }).click();
+
+  await page.getByRole('button', { name: 'Accept' }).dblclick();
+
+  await expect(getAnalyseButton(page)).toBeEnabled();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a timed task keeps counting through a restart, and feedback shows the time taken', async ({

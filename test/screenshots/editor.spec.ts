@@ -43,6 +43,13 @@ test('hints', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Next hint' }).click();
   await captureScreen(page, 'editor-hint-repeated');
+
+  await getEssayInput(page).fill(DRAFT_WITH_MISTAKES.replace(/\.\s+/g, ', and ').toLowerCase());
+  await expect(page.getByRole('button', { name: 'Show 4 hints' })).toBeVisible();
+  await captureScreen(page, 'editor-long-sentence');
+
+  await page.getByRole('button', { name: 'Show 4 hints' }).click();
+  await captureScreen(page, 'editor-hint-long-sentence');
 });
 
 test('limits', async ({ page }) => {
@@ -105,6 +112,11 @@ test('prompt generator', async ({ page }) => {
   await page.getByRole('button', { name: 'Generate prompt' }).click();
   await expect(page.getByText("today's limit")).toBeVisible();
   await captureScreen(page, 'editor-prompt-limit');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Show chart' }).click();
+  await page.getByRole('button', { name: 'Remove this material' }).click();
+  await captureScreen(page, 'editor-remove-material');
 });
 
 test('timed task', async ({ page }) => {

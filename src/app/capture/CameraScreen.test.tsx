@@ -75,7 +75,7 @@ it('recovers the photos chosen while the activity was destroyed', async () => {
 
   await openCamera({ status: 'granted' });
 
-  expect(await screen.findByRole('button', { name: 'Done (1)' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Scanned text')).toHaveTextContent('Cities grow.');
 });
 
 it('offers no Add while a page is unreviewed', async () => {

@@ -1,25 +1,19 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Dialog } from '../../components/ui/Dialog';
 import { MAX_SCAN_PAGES } from '../../domain/limits';
-import { recoverPickedPhotos } from '../../services/photos';
-import { runInBackground } from '../../state/runInBackground';
-import { addPages, endScan, replacePhoto, useScanStore } from '../../state/scan';
+import { addPages, replacePhoto, useScanStore } from '../../state/scan';
 import type { ScreenProps } from '../navigation/routes';
 import { PhotoStep } from './PhotoStep';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewStep } from './ReviewStep';
+import { useScanSession } from './useScanSession';
 
 export function CameraScreen(props: ScreenProps<'Camera'>): ReactElement {
   const { navigation } = props;
   const hasPages = useScanStore((scan) => scan.pages.length > 0);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-
-  useEffect(() => {
-    runInBackground(recoverPickedPhotos().then(addPages));
-    return endScan;
-  }, []);
 
   usePreventRemove(hasPages, ({ data: { action } }) => {
     const isAddingToEssay = action.type === 'POP_TO';
@@ -57,6 +51,7 @@ function ScanSteps({ navigation, route }: ScreenProps<'Camera'>): ReactElement {
   const pageIndex = Math.min(selectedIndex, pages.length - 1);
   const page = pages[pageIndex];
   const showReview = (): void => setStep('review');
+  useScanSession(showReview);
 
   function showPhotoStep(): void {
     setSelectedIndex(pages.length);

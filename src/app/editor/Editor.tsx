@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useColors } from '../../components/ui/ThemeProvider';
-import { DraftFields } from './DraftFields';
 import { EditorFooter } from './EditorFooter';
-import { EditorHeader } from './EditorHeader';
-import { EditorNotices } from './EditorNotices';
+import { DraftFields } from './fields/DraftFields';
+import { EditorHeader } from './header/EditorHeader';
+import { EditorNotices } from './header/EditorNotices';
 import { LeaveGuard } from './LeaveGuard';
+import { useHints } from './marks/useHints';
 import { useAutosave } from './useAutosave';
-import { useHints } from './useHints';
 import { useScannedText } from './useScannedText';
 
 export function Editor({ scannedText }: { scannedText?: string }): ReactElement {

@@ -21,3 +21,7 @@ export function useEditorState<Value>(selector: (state: SessionState) => Value):
 export function useDraftTask(): Task | undefined {
   return findTask(useEditorState(({ draft }) => draft.taskId));
 }
+
+export function useIsRevision(): boolean {
+  return useEditorState(({ draft }) => draft.revision !== undefined);
+}

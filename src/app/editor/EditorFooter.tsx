@@ -7,22 +7,22 @@ import { Footer } from '../../components/ui/Footer';
 import { useColors } from '../../components/ui/ThemeProvider';
 import { findSelectedMark } from '../../domain/editor/marks';
 import { useEditorState } from './EditorContext';
-import { EditorToolbar } from './EditorToolbar';
-import { MarkPanel } from './MarkPanel';
+import { MarkPanel } from './marks/MarkPanel';
+import { EditorToolbar } from './toolbar/EditorToolbar';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export function EditorFooter(): ReactElement {
   const colors = useColors();
   const mark = useEditorState(useShallow(findSelectedMark));
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasRoomForBoth = !useIsNarrowScreen() && !isKeyboardVisible;
+  const canFitPanelAndToolbar = !useIsNarrowScreen() && !isKeyboardVisible;
   return (
     <Footer style={styles.footer}>
       {mark && <MarkPanel mark={mark} />}
-      {mark && hasRoomForBoth && (
+      {mark && canFitPanelAndToolbar && (
         <View style={[styles.divider, { backgroundColor: colors.border }]} />
       )}
-      {(!mark || hasRoomForBoth) && <EditorToolbar isBelowPanel={mark !== undefined} />}
+      {(!mark || canFitPanelAndToolbar) && <EditorToolbar isBelowPanel={mark !== undefined} />}
     </Footer>
   );
 }

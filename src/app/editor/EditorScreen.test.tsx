@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { CANNED_SOURCE_MATERIALS } from '../../../test/fakes/cannedOutputs';
 import { stubCallable } from '../../../test/fakes/fakeFirebase';
 import { TRANSPORT_ESSAY } from '../../../test/fixtures/essays';
 import { buildAnalysedEssay, buildEssay } from '../../../test/fixtures/records';
@@ -14,7 +15,12 @@ import {
   readEssays,
   setBody,
 } from '../../../test/support/app/editor';
-import { pressButton, renderApp, setIsOnline } from '../../../test/support/app/renderApp';
+import {
+  pressButton,
+  pressGuardedButton,
+  renderApp,
+  setIsOnline,
+} from '../../../test/support/app/renderApp';
 
 function stubAnalysis() {
   const { feedback } = buildAnalysedEssay();
@@ -103,6 +109,26 @@ describe('a task', () => {
   });
 });
 
+describe('generated source material', () => {
+  beforeEach(async () => {
+    await openEssay({ sourceMaterial: CANNED_SOURCE_MATERIALS.chart });
+    await pressButton('Show chart');
+    await pressButton('Remove this material');
+  });
+
+  it('stays when the removal is not confirmed', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Show chart' })).toBeOnTheScreen();
+  });
+
+  it('is removed after confirmation', async () => {
+    await pressGuardedButton('Remove');
+
+    expect(screen.queryByRole('button', { name: 'Show chart' })).not.toBeOnTheScreen();
+  });
+});
+
 describe('autosave', () => {
   it('saves after 5 seconds of continuous typing', async () => {
     await openEditor();
@@ -139,7 +165,7 @@ describe('autosave', () => {
   it('shows a failed save and retries it on a tap', async () => {
     await openEditor();
     await setBody('Buses');
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'));
     await advanceTime(5000);
 
     await pressButton('Not saved. Try again');
@@ -150,7 +176,7 @@ describe('autosave', () => {
   it('lets the learner stay when the save on leaving fails', async () => {
     await openEditor();
     await setBody('Buses');
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'));
 
     await pressButton('Back');
     await pressButton('Stay');
@@ -161,7 +187,7 @@ describe('autosave', () => {
   it('lets the learner leave when the save on leaving fails', async () => {
     await openEditor();
     await setBody('Buses');
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'));
 
     await pressButton('Back');
     await pressButton('Leave and lose changes');
@@ -176,7 +202,7 @@ describe('Analyse', () => {
     await openEditor();
     await setBody(TRANSPORT_ESSAY);
 
-    await pressButton(ANALYSE_LABEL);
+    await pressGuardedButton(ANALYSE_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Revise' })).toBeOnTheScreen();
     expect(analyseEssay.mock.calls).toMatchObject([[{ body: TRANSPORT_ESSAY }]]);
@@ -186,10 +212,39 @@ describe('Analyse', () => {
     const analyseEssay = stubAnalysis();
     await openEssay({}, { preferences: { hasAiConsent: false } });
 
-    await pressButton(ANALYSE_LABEL);
+    await pressGuardedButton(ANALYSE_LABEL);
     await pressButton('Not now');
 
     expect(analyseEssay).not.toHaveBeenCalled();
+  });
+
+  it('ignores a touch that directly follows an edit', async () => {
+    await openEditor();
+    await advanceTime(1000);
+    await setBody(TRANSPORT_ESSAY);
+
+    await pressButton(ANALYSE_LABEL);
+
+    expect(await readEssays()).toEqual([]);
+  });
+
+  it("replaces the parent's feedback with a revision's", async () => {
+    stubAnalysis();
+    await renderApp({
+      route: 'Feedback',
+      params: { essayId: 'essay-1' },
+      essays: [buildAnalysedEssay()],
+    });
+    await pressButton('Revise');
+    await pressButton('Show 2 corrections');
+    await pressButton('Accept');
+    await pressButton('Close correction');
+    await pressGuardedButton(ANALYSE_LABEL);
+    await screen.findByRole('button', { name: /^Compare versions/ });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'New essay' })).toBeOnTheScreen();
   });
 
   it('says how many words to remove above 1,500', async () => {

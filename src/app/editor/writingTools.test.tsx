@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { rejectWith, stubCallable } from '../../../test/fakes/fakeFirebase';
 import { buildAnalysedEssay } from '../../../test/fixtures/records';
+import { describeOnAndroid, pressAndroidBack } from '../../../test/support/app/android';
 import {
   advanceTime,
   ANALYSE_LABEL,
@@ -63,6 +64,30 @@ describe('hints', () => {
     expect(screen.queryByRole('button', { name: 'Ignore' })).not.toBeOnTheScreen();
   });
 
+  it("stay closed when a keystroke's two events arrive before a render", async () => {
+    await openWithHints();
+    const { onChangeText, onSelectionChange } = screen.getByLabelText('Essay').props;
+
+    await act(async () => {
+      onChangeText('I recieve');
+      onSelectionChange({ nativeEvent: { selection: { start: 9, end: 9 } } });
+    });
+
+    expect(screen.queryByRole('button', { name: 'Ignore' })).not.toBeOnTheScreen();
+  });
+
+  describeOnAndroid('on the back action', () => {
+    it('close, and the Editor stays open', async () => {
+      await openWithHints();
+      await pressButton('Show 2 hints');
+
+      await pressAndroidBack();
+
+      expect(screen.queryByRole('button', { name: 'Ignore' })).not.toBeOnTheScreen();
+      expect(screen.getByLabelText('Essay')).toBeOnTheScreen();
+    });
+  });
+
   it('wrap from the first to the last', async () => {
     await openWithHints();
 
@@ -110,6 +135,12 @@ describe('a revision', () => {
 
     expect(screen.getByLabelText('Essay')).toHaveTextContent(/tickets is a big .* they recieve/);
     expect(screen.getByRole('button', { name: ANALYSE_LABEL })).toBeEnabled();
+  });
+
+  it('offers no prompt that would replace its question', async () => {
+    await openRevision();
+
+    expect(screen.queryByRole('button', { name: 'Prompt generator' })).not.toBeOnTheScreen();
   });
 
   it('undoes an accepted correction', async () => {
@@ -169,11 +200,11 @@ describe('the prompt generator', () => {
     await pressButton('Prompt generator');
   }
 
-  function stubPrompt() {
+  function stubPrompt({ remainingCount = 9 } = {}) {
     return stubCallable('generatePrompt', ({ mode, topicArea }) => ({
       title: 'A new prompt',
       promptText: `A ${mode} question about ${topicArea}.`,
-      remainingCount: 9,
+      remainingCount,
       resetsAt: getResetTime(),
     }));
   }
@@ -198,6 +229,16 @@ describe('the prompt generator', () => {
     await pressButton('Generate prompt');
 
     expect(await screen.findByText('9 free prompts left today')).toBeOnTheScreen();
+  });
+
+  it("offers no change of topic that would discard the day's last prompt", async () => {
+    stubPrompt({ remainingCount: 0 });
+    await openGenerator();
+
+    await pressButton('Generate prompt');
+
+    expect(await screen.findByRole('button', { name: 'Use prompt' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Change mode or topic' })).not.toBeOnTheScreen();
   });
 
   it('says when the daily limit resets', async () => {

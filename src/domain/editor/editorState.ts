@@ -1,6 +1,5 @@
-import type { CallableResponse } from '../callables';
+import type { CallableRequest, CallableResponse } from '../callables';
 import type { Essay } from '../essay';
-import type { ExamMode } from '../examModes';
 import { MAX_DRAFT_LENGTH, MAX_PROMPT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import type { Diagnostic } from '../lint/diagnostic';
 import { shiftRange } from './anchoring';
@@ -28,7 +27,7 @@ export interface EditorState {
   resolutions: Resolution[];
   /** The mark whose panel is open, and whether a tap in the text or a button selected it. */
   selection?: { markId: string; origin: 'text' | 'button' };
-  /** The index in the body of the latest edit, caret position or selected mark. */
+  /** The index in the body of the latest edit's end, caret position or selected mark. */
   focusIndex: number;
   /** The field whose latest edit was refused for its length. */
   refusedField?: DraftField;
@@ -40,7 +39,8 @@ export interface EditorState {
 export type GeneratedPrompt = Pick<
   CallableResponse<'generatePrompt'>,
   'title' | 'promptText' | 'sourceMaterial'
-> & { mode: ExamMode };
+> &
+  CallableRequest<'generatePrompt'>;
 
 export function createEditorState(draft: Essay): EditorState {
   return {
@@ -86,7 +86,7 @@ export function applyReviewedChange(
     ...updateDraft(setReview(state, review), { body: change.text, wordCount }),
     diagnostics: state.diagnostics.flatMap((diagnostic) => shiftRange(diagnostic, change) ?? []),
     selection: undefined,
-    focusIndex: change.prefixLength,
+    focusIndex: Math.max(change.prefixLength, change.text.length - change.suffixLength),
   };
 }
 

@@ -247,6 +247,14 @@ describe('hints', () => {
     expect(listMarks(dismissMark(state, listMarks(state)[0]))).toEqual([]);
   });
 
+  it('highlights the marks at the end of a paste, where the caret is', () => {
+    const state = addHints(editBody(startDraft(''), 'my freind '.repeat(50)));
+
+    expect(listHighlightedMarks(state)).toContainEqual(
+      expect.objectContaining({ startIndex: 493 }),
+    );
+  });
+
   it('highlights the 20 marks nearest to the caret', () => {
     const state = selectMarkAtCaret(startDraft('my freind '.repeat(50)), 500);
 

@@ -7,7 +7,7 @@ import { splitsWord } from './anchoring';
 import { getReview, type EditorState } from './editorState';
 
 /** Android styles at most 255 spans reliably, and each mark needs about a dozen. */
-const MAX_HIGHLIGHTED_MARKS = 20;
+export const MAX_HIGHLIGHTED_MARKS = 20;
 
 export type CorrectionMark = Correction & { kind: 'correction' };
 export type HintMark = Diagnostic & { kind: 'hint'; id: string };
