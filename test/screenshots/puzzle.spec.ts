@@ -1,6 +1,7 @@
 import { PUZZLES } from '../../src/content/puzzles';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
+import { pressButton } from '../support/browser/pressButton';
 import {
   dragIntoOrder,
   listSentenceTexts,
@@ -19,7 +20,7 @@ test('an easy puzzle', async ({ page }) => {
   await page.mouse.up();
 
   await dragIntoOrder(page, PUZZLES.easy[0]);
-  await page.getByRole('button', { name: 'Check' }).click();
+  await pressButton(page, 'Check');
   await expect(page.getByText(/^Solved in/)).toBeVisible();
   await captureScreen(page, 'puzzle-solved');
 
@@ -31,7 +32,7 @@ test('a hard puzzle', async ({ page }) => {
   await page.getByRole('tab', { name: 'Hard' }).click();
   await captureScreen(page, 'puzzle-hard');
 
-  await page.getByRole('button', { name: 'Check' }).click();
+  await pressButton(page, 'Check');
   await expect(page.getByText(/in the right place/)).toBeVisible();
   await captureScreen(page, 'puzzle-failed');
 });

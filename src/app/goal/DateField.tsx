@@ -12,7 +12,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
-import { useColors, useIsDark } from '../../components/ui/ThemeProvider';
+import { useColors } from '../../components/ui/ThemeProvider';
 
 export interface DateFieldProps {
   /** The accessible name. */
@@ -32,7 +32,6 @@ export function DateField(props: DateFieldProps): ReactElement {
 /** Opens the system's calendar: Android has its own dialog, and iOS has a view for a sheet. */
 function PhoneDateField({ label, value, minimumDate, onChange }: DateFieldProps): ReactElement {
   const colors = useColors();
-  const isDark = useIsDark();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
   const picker = {
@@ -63,7 +62,6 @@ function PhoneDateField({ label, value, minimumDate, onChange }: DateFieldProps)
             mode="date"
             display="inline"
             accentColor={colors.primary}
-            themeVariant={isDark ? 'dark' : 'light'}
             style={styles.calendar}
           />
           <Button label="Done" onPress={closeSheet} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { IconSquare } from '../../components/ui/IconSquare';
 import { ListRow, RowCard } from '../../components/ui/ListRow';
 import { GAP } from '../../constants/layout';
@@ -30,19 +30,19 @@ export function GoalOfferCard(): ReactElement | null {
         leading={<IconSquare icon="flag" tone="info" />}
       />
       <View style={styles.actions}>
-        <Button
-          label="No thanks"
-          variant="neutral"
-          isCompact
-          onPress={dismissOffer}
-          style={styles.action}
-        />
-        <Button
-          label="Set a goal"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('Goal')}
-          style={styles.action}
+        <ButtonRow
+          secondary={{
+            label: 'No thanks',
+            variant: 'neutral',
+            isCompact: true,
+            onPress: dismissOffer,
+          }}
+          primary={{
+            label: 'Set a goal',
+            variant: 'secondary',
+            isCompact: true,
+            onPress: () => navigation.navigate('Goal'),
+          }}
         />
       </View>
     </RowCard>
@@ -50,6 +50,5 @@ export function GoalOfferCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8, paddingBottom: GAP },
-  action: { flex: 1 },
+  actions: { paddingBottom: GAP },
 });

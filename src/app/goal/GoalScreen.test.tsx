@@ -30,7 +30,7 @@ describe('the offer on Home', () => {
     expect(screen.queryByRole('button', { name: 'Set a goal' })).toBeNull();
   });
 
-  it('goes when it is declined', async () => {
+  it('is hidden once it is declined', async () => {
     await pressButton('No thanks');
 
     expect(screen.queryByRole('button', { name: 'Set a goal' })).toBeNull();

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DirectionalText } from '../../components/DirectionalText';
 import { ExcerptText } from '../../components/ExcerptText';
@@ -10,6 +10,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { IconSquare } from '../../components/ui/IconSquare';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/ThemeProvider';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import type { Tone } from '../../constants/colors';
 import { GAP } from '../../constants/layout';
 import { formatDaysAhead } from '../../domain/formatDaysAhead';
@@ -18,7 +19,7 @@ import { useNow } from '../../hooks/useNow';
 import type { AttemptResult, Outcome } from './useExerciseAttempt';
 
 const OUTCOME_STYLES: Record<Outcome, { title: string; icon: IconName; tone: Tone }> = {
-  correct: { title: 'That’s right', icon: 'check', tone: 'primary' },
+  correct: { title: 'Correct', icon: 'check', tone: 'primary' },
   incorrect: { title: 'Not quite', icon: 'x', tone: 'warning' },
   revealed: { title: 'Here is the fix', icon: 'eye', tone: 'info' },
 };
@@ -41,9 +42,7 @@ export function AnswerCard({
   const now = useNow();
   const { excerpt, answer, correction } = exercise;
   const { title, icon, tone } = OUTCOME_STYLES[result.outcome];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. The answer is ${answer}`);
-  }, [title, answer]);
+  useAnnouncement(`${title}. The answer is ${answer}`);
 
   return (
     <Card>

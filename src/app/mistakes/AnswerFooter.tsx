@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { Footer } from '../../components/ui/Footer';
 import { TextField } from '../../components/ui/TextField';
-import { GAP } from '../../constants/layout';
 import type { ExerciseAttempt } from './useExerciseAttempt';
 
 interface AnswerFooterProps {
@@ -39,21 +39,13 @@ export function AnswerFooter({ markedText, attempt, isCompact }: AnswerFooterPro
         trailing={isCompact && <Button {...checkAction} />}
       />
       {!isCompact && (
-        <View style={styles.actions}>
-          <Button
-            label="Show answer"
-            variant="secondary"
-            onPress={() => attempt.recordOutcome('revealed')}
-            style={styles.action}
+        <DoubleTapGuard>
+          <ButtonRow
+            secondary={{ label: 'Show answer', onPress: () => attempt.recordOutcome('revealed') }}
+            primary={checkAction}
           />
-          <Button {...checkAction} style={styles.action} />
-        </View>
+        </DoubleTapGuard>
       )}
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: GAP },
-  action: { flex: 1 },
-});

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '../../components/ui/Button';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { Entrance } from '../../components/ui/Entrance';
 import { Footer } from '../../components/ui/Footer';
 import { Screen } from '../../components/ui/Screen';
@@ -34,7 +35,9 @@ export function ExerciseView({ exercise, header, onContinue }: ExerciseViewProps
 
   const footer = result ? (
     <Footer>
-      <Button label="Continue" onPress={() => onContinue(result.outcome)} />
+      <DoubleTapGuard>
+        <Button label="Continue" onPress={() => onContinue(result.outcome)} />
+      </DoubleTapGuard>
     </Footer>
   ) : (
     <AnswerFooter

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 
 import { buildMarkedEssay } from '../../../test/fixtures/markedEssay';
 import { buildAnalysedEssay } from '../../../test/fixtures/records';
-import { pressButton, renderApp } from '../../../test/support/app/renderApp';
+import { pressButton, pressGuardedButton, renderApp } from '../../../test/support/app/renderApp';
 import { seedResults } from '../../../test/support/app/seedResults';
 
 async function openReview(markedText = 'It is late. I [recieve>receive] letters.') {
@@ -13,7 +13,7 @@ async function openReview(markedText = 'It is late. I [recieve>receive] letters.
 
 async function checkAnswer(text: string) {
   await userEvent.type(await screen.findByLabelText(/^Your fix/), text);
-  await pressButton('Check');
+  await pressGuardedButton('Check');
 }
 
 it('explains where cards come from when there are none', async () => {
@@ -51,7 +51,7 @@ it('schedules a correct answer for three days later', async () => {
 
   await checkAnswer('receive');
 
-  expect(screen.getByText('That’s right')).toBeOnTheScreen();
+  expect(screen.getByText('Correct')).toBeOnTheScreen();
   expect(screen.getByText('Next review in 3 days')).toBeOnTheScreen();
 });
 
@@ -67,10 +67,29 @@ it('schedules a wrong answer for tomorrow', async () => {
 it('reveals the corrected sentence and the reason', async () => {
   await openReview();
 
-  await pressButton('Show answer');
+  await pressGuardedButton('Show answer');
 
   expect(screen.getByText('I receive letters.')).toBeOnTheScreen();
   expect(screen.getByText('Write “receive”.')).toBeOnTheScreen();
+});
+
+it('keeps the fix on screen when a second tap follows Show answer at once', async () => {
+  await openReview();
+
+  await pressGuardedButton('Show answer');
+  await pressButton('Continue');
+
+  expect(screen.getByText('Here is the fix')).toBeOnTheScreen();
+});
+
+it("hides the next card's fix when a second tap follows Continue at once", async () => {
+  await openReview('I [recieve>receive] letters from [freinds>friends].');
+  await pressGuardedButton('Show answer');
+
+  await pressGuardedButton('Continue');
+  await pressButton('Show answer');
+
+  expect(screen.queryByText('Here is the fix')).toBeNull();
 });
 
 it('lets the learner count another fix as correct', async () => {
@@ -78,7 +97,7 @@ it('lets the learner count another fix as correct', async () => {
   await checkAnswer('get');
 
   await pressButton('My answer is right too');
-  await pressButton('Continue');
+  await pressGuardedButton('Continue');
 
   expect(await screen.findByText('You fixed 1 of 1')).toBeOnTheScreen();
   expect(screen.getByText(/Your next review is in 3 days/)).toBeOnTheScreen();
@@ -87,7 +106,7 @@ it('lets the learner count another fix as correct', async () => {
 it('takes the row off Home when nothing is due', async () => {
   await openReview();
   await checkAnswer('receive');
-  await pressButton('Continue');
+  await pressGuardedButton('Continue');
 
   await pressButton('Done');
 
@@ -111,8 +130,8 @@ it('offers another round when more cards are due', async () => {
       .join(' '),
   );
   for (let cardIndex = 0; cardIndex < 10; cardIndex += 1) {
-    await pressButton('Show answer');
-    await pressButton('Continue');
+    await pressGuardedButton('Show answer');
+    await pressGuardedButton('Continue');
   }
 
   await pressButton('Keep going');

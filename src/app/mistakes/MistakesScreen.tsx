@@ -1,11 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useUserId } from '../../hooks/useUserId';
 import { loadDueExercises } from '../../state/mistakeReview';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { describeError } from '../shared/errorMessages';
 import { MistakesHeader } from './MistakesHeader';
 import { ReviewRound } from './ReviewRound';
 
@@ -20,7 +21,17 @@ export function MistakesScreen(): ReactElement {
   if (exercises) return <ReviewRound initialExercises={exercises} onStartRound={reload} />;
   return (
     <Screen header={<MistakesHeader />}>
-      {isLoading ? <Skeleton cardCount={1} /> : <ErrorNotice error={error} onRetry={reload} />}
+      {isLoading ? (
+        <Skeleton cardCount={1} />
+      ) : (
+        <EmptyState
+          icon="alert-triangle"
+          tone="warning"
+          title="We cannot open your cards"
+          message={describeError(error)}
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NumberBadge } from '../../components/NumberBadge';
 import { Card } from '../../components/ui/Card';
@@ -7,6 +7,7 @@ import { Icon } from '../../components/ui/Icon';
 import { IconSquare } from '../../components/ui/IconSquare';
 import { ListRow, RowCard } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { formatCount } from '../../domain/formatCount';
 import type { PuzzleSentence } from '../../domain/puzzle/puzzle';
 import { countCorrectPositions } from '../../domain/puzzle/sentenceOrder';
@@ -19,10 +20,7 @@ export function PuzzleReview({ play }: { play: Play }): ReactElement {
   const outcome = isSolved
     ? `Solved in ${formatCount(moveCount, 'move')}`
     : `${countCorrectPositions(puzzle, order)} of ${order.length} in the right place`;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(outcome);
-  }, [outcome]);
+  useAnnouncement(outcome);
 
   return (
     <>
@@ -73,16 +71,14 @@ function ReviewedSentence({
   const tone = isCorrect ? 'primary' : 'warning';
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.verdict}>
+      <View style={styles.statusRow}>
         <NumberBadge value={correctIndex + 1} tone={tone} />
-        <Text variant="chip" color={tone} style={styles.verdictText}>
+        <Text variant="chip" color={tone} style={styles.statusText}>
           {isCorrect ? 'Correct' : `You put this at number ${chosenIndex + 1}`}
         </Text>
         <Icon name={isCorrect ? 'check' : 'x'} size={18} color={tone} />
       </View>
-      <Text variant="essay" style={styles.sentence}>
-        {sentence.text}
-      </Text>
+      <Text variant="sentence">{sentence.text}</Text>
       <Text variant="caption" color="textSecondary">
         {sentence.clue}
       </Text>
@@ -92,7 +88,6 @@ function ReviewedSentence({
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  verdict: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  verdictText: { flex: 1 },
-  sentence: { fontSize: 17, lineHeight: 25 },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  statusText: { flex: 1 },
 });

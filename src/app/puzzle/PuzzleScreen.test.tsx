@@ -1,7 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
-import { launchApp, pressButton, renderApp } from '../../../test/support/app/renderApp';
+import {
+  launchApp,
+  pressButton,
+  pressGuardedButton,
+  renderApp,
+} from '../../../test/support/app/renderApp';
 import { storedPuzzleResults } from '../../storage/practiceRecords';
 
 // Every puzzle starts with its first sentence last.
@@ -16,7 +21,7 @@ async function solvePuzzle() {
   await pressButton(MOVE_FIRST_SENTENCE_UP);
   await pressButton(MOVE_FIRST_SENTENCE_UP);
   await pressButton(MOVE_FIRST_SENTENCE_UP);
-  await pressButton('Check');
+  await pressGuardedButton('Check');
 }
 
 describe('for an account', () => {
@@ -37,8 +42,8 @@ describe('for an account', () => {
   });
 
   it('stores only the first check of a play', async () => {
-    await pressButton('Check');
-    await pressButton('Try again');
+    await pressGuardedButton('Check');
+    await pressGuardedButton('Try again');
     await solvePuzzle();
 
     expect(await storedPuzzleResults.readAll('user:user-1')).toMatchObject([{ isSolved: false }]);
@@ -58,22 +63,29 @@ describe('for an account', () => {
 
   it('counts the correct positions of a wrong order', async () => {
     await pressButton(MOVE_FIRST_SENTENCE_UP);
-    await pressButton('Check');
+    await pressGuardedButton('Check');
 
     expect(screen.getByText('1 of 4 in the right place')).toBeOnTheScreen();
   });
 
   it('explains the clues after a check', async () => {
-    await pressButton('Check');
+    await pressGuardedButton('Check');
 
     expect(screen.getByText('“At first” shows the earliest stage of learning.')).toBeOnTheScreen();
   });
 
   it('continues with the next puzzle', async () => {
-    await pressButton('Check');
-    await pressButton('Next puzzle');
+    await pressGuardedButton('Check');
+    await pressGuardedButton('Next puzzle');
 
     expect(screen.getByRole('heading', { name: 'The lost wallet' })).toBeOnTheScreen();
+  });
+
+  it('keeps the review on screen when a second tap follows Check at once', async () => {
+    await pressGuardedButton('Check');
+    await pressButton('Next puzzle');
+
+    expect(screen.getByText('Here is the right order.')).toBeOnTheScreen();
   });
 
   it('changes the difficulty', async () => {

@@ -1,11 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { Entrance } from '../../components/ui/Entrance';
-import { Footer } from '../../components/ui/Footer';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -16,6 +14,7 @@ import { DIFFICULTIES, DIFFICULTY_LABELS, type Difficulty } from '../../domain/p
 import { describeSolvedCount } from '../../domain/puzzle/puzzleSelection';
 import { usePuzzleResults } from '../../state/puzzleResults';
 import type { ScreenProps } from '../navigation/routes';
+import { PuzzleFooter } from './PuzzleFooter';
 import { PuzzleReview } from './PuzzleReview';
 import { SentenceList } from './SentenceList';
 import { SolveRateCard } from './SolveRateCard';
@@ -29,7 +28,6 @@ const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({
 export function PuzzleScreen({ navigation }: ScreenProps<'Puzzle'>): ReactElement {
   const { play, startPlay, applyMove, checkOrder, retryPlay } = usePuzzlePlay();
   const scrollRef = useAnimatedRef<ScrollView>();
-  const isOrdering = play.status === 'ordering';
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -38,23 +36,6 @@ export function PuzzleScreen({ navigation }: ScreenProps<'Puzzle'>): ReactElemen
   function changeDifficulty(difficulty: Difficulty): void {
     if (difficulty !== play.difficulty) startPlay(difficulty);
   }
-
-  const footer = (
-    <Footer isRow style={styles.footer}>
-      {play.status === 'failed' && (
-        <Button label="Try again" variant="secondary" onPress={retryPlay} style={styles.action} />
-      )}
-      {isOrdering ? (
-        <Button label="Check" onPress={checkOrder} style={styles.action} />
-      ) : (
-        <Button
-          label="Next puzzle"
-          onPress={() => startPlay(play.difficulty)}
-          style={styles.action}
-        />
-      )}
-    </Footer>
-  );
 
   return (
     <Screen
@@ -66,7 +47,14 @@ export function PuzzleScreen({ navigation }: ScreenProps<'Puzzle'>): ReactElemen
           trailing={<Chip label={formatCount(play.moveCount, 'move')} />}
         />
       }
-      footer={footer}
+      footer={
+        <PuzzleFooter
+          status={play.status}
+          onCheck={checkOrder}
+          onRetry={retryPlay}
+          onNext={() => startPlay(play.difficulty)}
+        />
+      }
     >
       <SegmentedControl
         options={DIFFICULTY_OPTIONS}
@@ -74,7 +62,7 @@ export function PuzzleScreen({ navigation }: ScreenProps<'Puzzle'>): ReactElemen
         onChange={changeDifficulty}
       />
       <PuzzleHeading play={play} />
-      {isOrdering ? (
+      {play.status === 'ordering' ? (
         <SentenceList key={play.id} order={play.order} scrollRef={scrollRef} onMove={applyMove} />
       ) : (
         <Entrance>
@@ -101,8 +89,3 @@ function PuzzleHeading({ play }: { play: Play }): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
-});

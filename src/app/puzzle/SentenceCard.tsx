@@ -10,6 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/ThemeProvider';
 import { Touchable } from '../../components/ui/Touchable';
 import { GAP, MIN_TARGET_SIZE, RADII } from '../../constants/layout';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 interface SentenceCardProps {
   text: string;
@@ -20,6 +21,7 @@ interface SentenceCardProps {
 
 export function SentenceCard({ text, index, isLast, onMove }: SentenceCardProps): ReactElement {
   const colors = useColors();
+  const isShortScreen = useIsShortScreen();
   const { activationAnimationProgress } = useItemContext();
   const outlineStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.get() }));
   return (
@@ -50,7 +52,7 @@ export function SentenceCard({ text, index, isLast, onMove }: SentenceCardProps)
         />
       </View>
       <Sortable.Handle style={styles.handle}>
-        <Text variant="essay" style={styles.sentence}>
+        <Text variant="sentence" style={[styles.sentence, isShortScreen && styles.smallSentence]}>
           {text}
         </Text>
         <Icon name="menu" size={18} color="textSecondary" />
@@ -99,9 +101,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingVertical: 8,
+    gap: 8,
+    paddingVertical: 10,
     paddingRight: GAP,
   },
-  sentence: { flex: 1, fontSize: 16, lineHeight: 23 },
+  sentence: { flex: 1 },
+  smallSentence: { fontSize: 16, lineHeight: 23 },
 });

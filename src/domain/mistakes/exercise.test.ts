@@ -37,6 +37,7 @@ describe('isAnswerCorrect', () => {
     ['a curly apostrophe', "They [dont>don't] agree.", 'don’t'],
     ['a decomposed accent', 'A [caffe>café] opened.', 'cafe\u0301'],
     ['a corrected capital', 'I speak [english>English].', 'English'],
+    ['the capitalised word alone', 'I think [i am>I am] late.', 'I'],
     ['an added comma', '[However>However,] it works.', 'however,'],
   ])('accepts %s', (_title, markedText, typedAnswer) => {
     expect(isAnswerCorrect(buildExercise(markedText), typedAnswer)).toBe(true);
@@ -47,6 +48,7 @@ describe('isAnswerCorrect', () => {
     ['an unchanged word', 'Some [people is>people are] kind.', 'people'],
     ['a list of guesses', 'I arrive [in>on] Monday.', 'at on by'],
     ['a missing capital', 'I speak [english>English].', 'english'],
+    ['a capital in another word', 'If [i>I] go, call me.', 'If i go'],
     ['a missing comma', '[However>However,] it works.', 'However'],
     ['a last word that should be deleted', 'We [returned back>returned].', 'We returned back.'],
     ['the unchanged sentence', 'I love [the>] nature.', 'I love the nature.'],

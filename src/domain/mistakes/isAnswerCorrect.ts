@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 
@@ -15,7 +16,16 @@ export function isAnswerCorrect(
   { excerpt, answer }: Pick<Exercise, 'excerpt' | 'answer'>,
   typedAnswer: string,
 ): boolean {
-  if (repeatsMistake(typedAnswer, excerpt.marked, answer)) return false;
+  const isCaseMistake = normalizePhrase(excerpt.marked) === normalizePhrase(answer);
+  if (isCaseMistake) {
+    const changedWords = listChangedTokens(splitWords(excerpt.marked), splitWords(answer));
+    const typedWords = splitWords(typedAnswer);
+    if (isEqual(typedWords, changedWords)) return true;
+    if (difference(changedWords, typedWords).length > 0) return false;
+  } else if (normalizePhrase(typedAnswer) === normalizePhrase(excerpt.marked)) {
+    return false;
+  }
+
   // A final full stop is ignored unless the fix itself has one.
   const typed = splitTokens(answer.includes('.') ? typedAnswer : typedAnswer.replace(/\.\s*$/, ''));
   const fix = splitTokens(answer);
@@ -25,15 +35,12 @@ export function isAnswerCorrect(
   );
 }
 
-function repeatsMistake(typedAnswer: string, original: string, answer: string): boolean {
-  const isCaseMistake = normalizePhrase(original) === normalizePhrase(answer);
-  return isCaseMistake
-    ? !keepLetters(typedAnswer).includes(keepLetters(answer))
-    : normalizePhrase(typedAnswer) === normalizePhrase(original);
+function listChangedTokens(original: string[], fix: string[]): string[] {
+  return fix.filter((token, index) => token !== original[index]);
 }
 
 function isReplacedToken(typed: string[], original: string[], fix: string[]): boolean {
-  const changedTokens = fix.filter((token, index) => token !== original[index]);
+  const changedTokens = listChangedTokens(original, fix);
   return (
     original.length === fix.length && changedTokens.length === 1 && isEqual(typed, changedTokens)
   );
@@ -57,6 +64,7 @@ function splitTokens(text: string): string[] {
   return [...(normalizePhrase(text).match(TOKEN_PATTERN) ?? [])];
 }
 
-function keepLetters(text: string): string {
-  return text.normalize('NFKC').replace(/\P{L}/gu, '');
+/** Unlike splitTokens, it keeps the case. */
+function splitWords(text: string): string[] {
+  return [...(text.normalize('NFKC').match(/\p{L}+/gu) ?? [])];
 }
