@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { findFrequency, type Dictionary, type DictionaryEntry } from './dictionary';
+import { findFrequency, isKnownWord, type Dictionary, type DictionaryEntry } from './dictionary';
 import { findSimilarEntries } from './findSimilarEntries';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -45,7 +45,11 @@ function findFirstLetterEdits(typedKey: string, dictionary: Dictionary): Diction
   return keys.map((key) => ({ key, frequency: findFrequency(key, dictionary) ?? 0 }));
 }
 
+/** `homeworks` is the plural of an uncountable noun, and must not become `home works`. */
 function findSplits(typedKey: string, dictionary: Dictionary): DictionaryEntry[] {
+  if (typedKey.endsWith('s') && isKnownWord(typedKey.slice(0, -1), dictionary)) {
+    return [];
+  }
   return range(2, typedKey.length - 1, 1).flatMap((splitIndex) => {
     const parts = [typedKey.slice(0, splitIndex), typedKey.slice(splitIndex)];
     const frequency = Math.min(...parts.map((part) => findFrequency(part, dictionary) ?? 0));

@@ -19,6 +19,7 @@ describe('suggestSpellings', () => {
     ['a missing hyphen', 'wellknown', 'well-known'],
     ['an irregular past tense', 'teached', 'taught'],
     ['an irregular plural', 'childs', 'children'],
+    ['the plural of an uncountable noun', 'homeworks', 'homework'],
     ['one part of a compound', 'well-knwon', 'well-known'],
     ['a British spelling', 'neighbourhod', 'neighbourhood'],
     ['an American spelling', 'neighborhod', 'neighborhood'],
