@@ -6,6 +6,7 @@ import { TRANSPORT_ESSAY } from '../fixtures/essays';
 import { analyseEssay, getEssayInput } from '../support/browser/editor';
 import { expect, test } from '../support/browser/fixtures';
 import { getTaskCard, openPractice } from '../support/browser/practice';
+import { pressButton } from '../support/browser/pressButton';
 import { signUp } from '../support/browser/signIn';
 import { getProfile } from '../support/server/accounts';
 import { scriptModel } from '../support/server/modelScript';
@@ -21,7 +22,7 @@ async function submitEssay(page: Page, score: number) {
 
 async function answerTask(page: Page, order: number, score: number) {
   await getTaskCard(page, order).click();
-  await page.getByRole('button', { name: 'Start writing' }).click();
+  await pressButton(page, 'Start writing');
   await submitEssay(page, score);
 }
 
@@ -33,8 +34,8 @@ test('acceptance check 6: a score of 55 on task 1 unlocks task 2', async ({ page
   await answerTask(page, 1, 55);
 
   await expect(page.getByRole('heading', { name: 'Task 1 passed!' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(getTaskCard(page, 1)).toContainText('Best 55');
   await expect(getTaskCard(page, 2)).toContainText('General · 90–130 words');
   await expect(getTaskCard(page, 3)).toContainText('Score 50 on task 2 to unlock');
@@ -45,7 +46,7 @@ test('a revision counts as an attempt at its task', async ({ page }) => {
   await openPractice(page);
   await answerTask(page, 1, 49);
 
-  await page.getByRole('button', { name: 'Revise' }).click();
+  await pressButton(page, 'Revise');
   await submitEssay(page, 50);
 
   await expect(page.getByRole('heading', { name: 'Task 1 passed!' })).toBeVisible();

@@ -45,13 +45,13 @@ export function CelebrationBadge({ attemptId, icon }: CelebrationBadgeProps): Re
   }));
 
   return (
-    <View aria-hidden style={styles.centred}>
+    <View aria-hidden style={styles.centered}>
       <Animated.View style={confettiStyle}>
         <Confetti />
       </Animated.View>
       <Animated.View
         style={[
-          styles.centred,
+          styles.centered,
           styles.badge,
           { backgroundColor: colors.primary, borderColor: colors.primaryTint },
           badgeStyle,
@@ -84,6 +84,6 @@ function Confetti(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', width: 72, height: 72, borderWidth: 8, borderRadius: RADII.round },
 });

@@ -14,7 +14,7 @@ import {
   type TaskProgress,
 } from '../../domain/practice/taskProgress';
 import { LEVELS } from '../../domain/profile';
-import { useDueMistakeCount } from '../../hooks/useDueMistakeCount';
+import { useDueSummary } from '../../hooks/useDueSummary';
 import { useTaskProgress } from '../../hooks/useTaskProgress';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ActivityTile } from './ActivityTile';
@@ -65,7 +65,7 @@ function PracticeHeader({ progressList }: { progressList: TaskProgress[] }): Rea
 
 function ActivityTiles(): ReactElement {
   const navigation = useAppNavigation();
-  const dueMistakeCount = useDueMistakeCount();
+  const { dueCount } = useDueSummary();
   return (
     <View style={styles.tiles}>
       <ActivityTile
@@ -77,11 +77,7 @@ function ActivityTiles(): ReactElement {
       />
       <ActivityTile
         title="My mistakes"
-        subtitle={
-          dueMistakeCount > 0
-            ? `${dueMistakeCount.toLocaleString('en-GB')} due today`
-            : 'Nothing due'
-        }
+        subtitle={dueCount > 0 ? `${dueCount.toLocaleString('en-GB')} due today` : 'Nothing due'}
         icon="repeat"
         tone="info"
         onPress={() => navigation.navigate('Mistakes')}

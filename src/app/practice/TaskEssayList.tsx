@@ -1,28 +1,33 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
+import type { IconName } from '../../components/ui/Icon';
 import { IconSquare } from '../../components/ui/IconSquare';
 import { ListRow, RowCard } from '../../components/ui/ListRow';
 import { SectionHeading } from '../../components/ui/SectionHeading';
+import type { Tone } from '../../constants/colors';
 import type { EssaySummary } from '../../domain/essaySummary';
 import { formatCount } from '../../domain/formatCount';
+import { formatDay } from '../../domain/formatDay';
 import type { Task } from '../../domain/practice/task';
+import { useNow } from '../../hooks/useNow';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useTaskEssays } from './useTaskEssays';
 
 /** History lists the older ones. */
 const MAX_ROW_COUNT = 5;
 
-const STATUS_LABELS: Record<EssaySummary['status'], string> = {
-  draft: 'Draft',
-  analysing: 'Being analysed',
-  analysed: 'Feedback',
-  failed: 'Not scored',
-};
+const STATUS_STYLES: Record<EssaySummary['status'], { title: string; icon: IconName; tone: Tone }> =
+  {
+    draft: { title: 'Draft', icon: 'edit-3', tone: 'neutral' },
+    analysing: { title: 'Getting your feedback…', icon: 'loader', tone: 'info' },
+    analysed: { title: 'Feedback', icon: 'check', tone: 'primary' },
+    failed: { title: 'Not scored', icon: 'alert-circle', tone: 'danger' },
+  };
 
 export function TaskEssayList({ task }: { task: Task }): ReactElement | null {
   const navigation = useAppNavigation();
+  const now = useNow();
   const { essays, draft } = useTaskEssays(task.id);
   if (essays.length === 0) return null;
   return (
@@ -32,8 +37,8 @@ export function TaskEssayList({ task }: { task: Task }): ReactElement | null {
         {essays.slice(0, MAX_ROW_COUNT).map(({ id, status, wordCount, updatedAt, result }) => (
           <ListRow
             key={id}
-            title={STATUS_LABELS[status]}
-            subtitle={`${format(updatedAt, 'd MMM')} · ${formatCount(wordCount, 'word')}`}
+            title={STATUS_STYLES[status].title}
+            subtitle={`${formatDay(updatedAt, now)} · ${formatCount(wordCount, 'word')}`}
             leading={
               result ? (
                 <IconSquare
@@ -41,7 +46,7 @@ export function TaskEssayList({ task }: { task: Task }): ReactElement | null {
                   tone={result.overall >= task.unlockScore ? 'primary' : 'warning'}
                 />
               ) : (
-                <IconSquare icon="edit-3" tone="neutral" />
+                <IconSquare icon={STATUS_STYLES[status].icon} tone={STATUS_STYLES[status].tone} />
               )
             }
             onPress={() =>

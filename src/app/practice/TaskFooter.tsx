@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Footer } from '../../components/ui/Footer';
 import { findCurrentTask, type TaskProgress } from '../../domain/practice/taskProgress';
 import { useTaskProgress } from '../../hooks/useTaskProgress';
@@ -26,26 +26,20 @@ export function TaskFooter({ task, blockingTask }: TaskProgress): ReactElement {
   }
 
   return (
-    <Footer isRow style={styles.footer}>
-      <Button
-        label="Timed"
-        accessibilityLabel={`Timed: write for ${task.minutes} minutes`}
-        icon="clock"
-        variant="secondary"
-        onPress={() => navigation.navigate('Editor', { taskId: task.id, isTimed: true })}
-      />
-      <Button
-        label={draft ? 'Continue draft' : 'Start writing'}
-        style={styles.mainAction}
-        onPress={() =>
-          navigation.navigate('Editor', draft ? { essayId: draft.id } : { taskId: task.id })
-        }
+    <Footer>
+      <ButtonRow
+        secondary={{
+          label: 'Timed',
+          accessibilityLabel: `Timed: write for ${task.minutes} minutes`,
+          icon: 'clock',
+          onPress: () => navigation.navigate('Editor', { taskId: task.id, isTimed: true }),
+        }}
+        primary={{
+          label: draft ? 'Continue draft' : 'Start writing',
+          onPress: () =>
+            navigation.navigate('Editor', draft ? { essayId: draft.id } : { taskId: task.id }),
+        }}
       />
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexWrap: 'wrap' },
-  mainAction: { flexGrow: 1 },
-});

@@ -29,7 +29,7 @@ export function TaskOverview({
       </Text>
       <View style={styles.chips}>
         <Chip label={label} tone="primary" />
-        {statusNote && <Chip label={statusNote} tone="warning" />}
+        {statusNote !== undefined && <Chip label={statusNote} tone="warning" />}
         <Chip label={formatWordRange(task)} />
         <Chip label={`${task.minutes} min`} icon="clock" />
       </View>

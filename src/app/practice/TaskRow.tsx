@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { EXAM_FORMATS, formatWordRange } from '../../domain/examModes';
 import { formatCount } from '../../domain/formatCount';
 import { describeUnlockCondition, type TaskProgress } from '../../domain/practice/taskProgress';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useTaskEssays } from './useTaskEssays';
 
@@ -21,6 +23,7 @@ export function TaskRow({
 }: TaskProgress): ReactElement {
   const navigation = useAppNavigation();
   const { draft } = useTaskEssays(task.id);
+  const isShortScreen = useIsShortScreen();
   const name = `Task ${task.order}: ${task.title}`;
   const openTask = (): void => navigation.navigate('Task', { taskId: task.id });
 
@@ -39,20 +42,26 @@ export function TaskRow({
     );
   }
 
+  const { label } = EXAM_FORMATS[task.mode];
   const detail = attemptCount > 0 ? formatCount(attemptCount, 'attempt') : formatWordRange(task);
-  const subtitle = `${EXAM_FORMATS[task.mode].label} · ${detail.replace(' ', NO_BREAK_SPACE)}`;
-  const chipLabel = bestScore === undefined ? draft && 'Draft' : `Best ${bestScore}`;
+  const status = bestScore === undefined ? draft && 'Draft' : `Best ${bestScore}`;
+  // A small phone has no room for a chip, so `status` replaces `detail` in the subtitle.
+  const hasChip = status !== undefined && !isShortScreen;
+  const visibleDetail = hasChip ? detail : (status ?? detail);
   return (
     <ListRow
       title={task.title}
-      subtitle={subtitle}
-      accessibilityLabel={[name, isPassed && 'Passed', subtitle, chipLabel]
-        .filter(Boolean)
-        .join('. ')}
+      subtitle={`${label} · ${visibleDetail.replace(' ', NO_BREAK_SPACE)}`}
+      accessibilityLabel={compact([
+        name,
+        isPassed && 'Passed',
+        `${label} · ${detail}`,
+        status,
+      ]).join('. ')}
       leading={
         isPassed ? <IconSquare icon="check" /> : <IconSquare text={String(task.order)} isFilled />
       }
-      trailing={chipLabel && <Chip label={chipLabel} tone={isPassed ? 'primary' : 'neutral'} />}
+      trailing={hasChip && <Chip label={status} tone={isPassed ? 'primary' : 'neutral'} />}
       onPress={openTask}
     />
   );

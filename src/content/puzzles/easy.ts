@@ -150,7 +150,7 @@ export const EASY_PUZZLES: Puzzle[] = [
         clue: '“The next one” means the next train.',
       },
       {
-        text: 'It was locked, because the day was a holiday!',
+        text: 'It was locked, because yesterday was a holiday!',
         clue: '“It” means the office. The surprise comes last.',
       },
     ],

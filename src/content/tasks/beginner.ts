@@ -52,7 +52,7 @@ export const BEGINNER_TASKS: TaskContent[] = [
       ],
     },
     tips: [
-      'Open with “Dear Ms Hale,” and close with “Best wishes,” and your name.',
+      'Open with “Dear Ms Hale,” and close with “Kind regards,” and your name.',
       'Write two or three sentences for each of the three points.',
       'Ask politely: “Could you tell me…?” is better than “Tell me…”.',
       'Suggest an exact day and time, so that it is easy to reply.',
@@ -116,6 +116,7 @@ export const BEGINNER_TASKS: TaskContent[] = [
       'Give each of the three points its own paragraph.',
       'Vary your advice: “You should…”, “Why don’t we…?”, “Don’t forget…”.',
       'Finish warmly: “I can’t wait to see you.”',
+      'Letters are Task 1 of IELTS General Training. The Academic test has a chart instead.',
     ],
     minWords: 150,
     maxWords: 190,

@@ -13,7 +13,7 @@ export const EXPERT_TASKS: TaskContent[] = [
     tips: [
       'There are 28 figures. Select about ten, and group fossil fuels against renewables.',
       'Keep fact and forecast apart: “peaked in 2000”, but “is projected to reach”.',
-      'Use the perfect for milestones: “By 2020, gas had overtaken coal.”',
+      'Use the past perfect for milestones: “By 2020, gas had overtaken coal.”',
       'Put two trends in one sentence with “whereas” or “before falling”.',
     ],
     minWords: 170,

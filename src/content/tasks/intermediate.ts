@@ -37,7 +37,7 @@ export const INTERMEDIATE_TASKS: TaskContent[] = [
       'More and more people now work from home for most of the week. Are the benefits of this change greater than the drawbacks? Support your answer with reasons and examples.',
     tips: [
       'The question asks which side is stronger. Say so in your introduction.',
-      'Write one paragraph on the benefits and one on the drawbacks.',
+      'Write one paragraph for each side, and show why one side matters more.',
       'Think beyond the worker: families, employers and city centres are affected too.',
       'Develop each point in three steps: idea, reason, example.',
     ],
@@ -97,7 +97,7 @@ export const INTERMEDIATE_TASKS: TaskContent[] = [
       ],
     },
     tips: [
-      'A review is livelier than an essay. Try opening with a question to the reader.',
+      'A review is livelier than an essay. Give it a title, and try opening with a question.',
       'Tell the story in two sentences, and keep the ending secret.',
       'Replace “good” and “nice” with exact words: “gripping”, “moving”, “original”.',
       'End with a clear recommendation.',
@@ -111,7 +111,7 @@ export const INTERMEDIATE_TASKS: TaskContent[] = [
     title: 'Describe a line graph',
     mode: 'ielts_t1',
     prompt:
-      'The graph shows the number of loans of three kinds of book from one town’s libraries between 2000 and 2025. Report the main trends and compare them.',
+      'The graph shows how many printed books, e-books and audiobooks were borrowed from one town’s libraries between 2000 and 2025. Report the main trends and compare them.',
     sourceMaterial: LIBRARY_LINE_CHART,
     tips: [
       'In your overview, say which lines rose and which fell.',

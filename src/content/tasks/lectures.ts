@@ -22,13 +22,13 @@ export const ABANDONED_CITY_LECTURE: SourceMaterialOf<'readingAndLecture'> = {
   title: 'Why was Keshara abandoned?',
   reading: [
     'For four centuries, the desert city of Keshara was a prosperous centre of trade. Then, around the year 900, its inhabitants left and never returned. Archaeologists have proposed three explanations.',
-    'The first is invasion. A thick layer of ash covers the northern district, and hundreds of bronze arrowheads have been found near the main gate. This suggests that an enemy army stormed the city and set it on fire.',
+    'The first is invasion. A thick layer of ash covers the northern district, and hundreds of iron arrowheads have been found near the main gate. This suggests that an enemy army stormed the city and set it on fire.',
     'The second is drought. The wooden beams of Keshara’s houses contain a series of unusually narrow growth rings, which record some twenty years of very low rainfall. Without water for their crops, the inhabitants would have had no choice but to leave.',
     'The third is the collapse of trade. Foreign coins are common in the older layers of the site but almost absent from the most recent ones. Merchants had apparently switched to a new sea route, depriving the city of its main source of income.',
   ].join('\n\n'),
   lecture: [
     'We would all love to know what happened at Keshara. Unfortunately, the latest excavations cause serious problems for all three of the theories you have read about.',
-    'Take the invasion. Those arrowheads were not scattered, as they would be after a battle. They were tied in neat bundles, unused, in what was clearly a storeroom. As for the ash, the northern district was where the potters worked. The ash built up gradually from their ovens, and the walls beneath it show no fire damage at all.',
+    'Take the invasion. Those arrowheads were not scattered, as they would be after a battle. They were tied in neat bundles, unused, in what was clearly a storeroom. As for the ash, the northern district was where the potters worked. The ash built up gradually from their kilns, the ovens where they baked their pots, and the walls beneath it show no fire damage at all.',
     'Now, the drought was real. But think about it. Those trees lived through the dry years and were then cut down to build new houses. In fact, the drought ended about eighty years before people left, and the city kept growing afterwards. Besides, Keshara’s fields were watered by underground channels from distant mountains, so they hardly depended on local rain.',
     'And the coins? Well, we have now found a law from the city’s last century. It required all foreign coins to be melted down and made into local ones. So naturally we don’t find any. What we do find, in the very latest houses, is imported silk and glass, and more of it than ever. That is not what a collapse in trade looks like.',
   ].join('\n\n'),

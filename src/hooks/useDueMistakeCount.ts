@@ -1,5 +1,0 @@
-import { useDueSummary } from './useDueSummary';
-
-export function useDueMistakeCount(): number {
-  return useDueSummary().dueCount;
-}
