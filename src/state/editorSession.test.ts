@@ -84,7 +84,7 @@ it.each(['A late edit.', ''])(
 it('does not submit the stored text when the latest text cannot be saved', async () => {
   await openAccount({ essays: [buildEssay()] });
   const session = await startSession({ essayId: 'essay-1' }, 'A better essay.');
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'));
 
   await expect(session.submitDraft()).rejects.toThrow('write to storage key');
 
