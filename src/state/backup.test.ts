@@ -90,6 +90,22 @@ it('completes an interrupted import when it is repeated', async () => {
   expect(await readAllStorage()).toEqual(originalStorage);
 });
 
+it('makes as many storage calls for 100 essays with chats as for 10', async () => {
+  async function countStorageCalls(essayCount) {
+    const ids = Array.from({ length: essayCount }, (_item, index) => `essay-${index}`);
+    const essays = ids.map((id) => buildEssay({ id }));
+    const chatMessages = ids.map((threadId) => ({ ...MESSAGE, threadId }));
+    await reinstallApp();
+    const mocks = ['getAllKeys', 'multiGet', 'multiSet', 'multiRemove'].map((name) =>
+      AsyncStorage[name].mockClear(),
+    );
+    await importText(changeBackup({ essays, chatMessages }));
+    return mocks.map(({ mock }) => mock.calls.length);
+  }
+
+  expect(await countStorageCalls(100)).toEqual(await countStorageCalls(10));
+});
+
 it('sends no paid request for work that was pending in the file', async () => {
   const paidCalls = [
     stubCallable('analyseEssay', () => ({})),

@@ -1,8 +1,5 @@
 import { format } from 'date-fns/format';
-import groupBy from 'lodash/groupBy';
 import omit from 'lodash/omit';
-import sortBy from 'lodash/sortBy';
-import unionBy from 'lodash/unionBy';
 
 import {
   BACKUP_HEADER,
@@ -10,16 +7,16 @@ import {
   parseBackup,
   type Backup,
 } from '../domain/backup/backupFile';
-import { mergePreferences } from '../domain/backup/mergeBackup';
-import type { ChatMessage } from '../domain/tutor/chatMessage';
+import { cancelPendingMessage, mergePreferences } from '../domain/backup/mergeBackup';
 import { getServices } from '../services/services';
 import { storedChatMessages } from '../storage/chatRecords';
+import { pairWithIds } from '../storage/defineCollection';
 import { readAllEssays } from '../storage/essayRecords';
 import { getUserScope } from '../storage/keys';
 import { readAllMistakeCards } from '../storage/mistakeRecords';
 import { storedPuzzleResults, storedTaskAttempts } from '../storage/practiceRecords';
 import { storedVocabularyContributions } from '../storage/vocabularyRecords';
-import { updateChatThread } from './chatThreads';
+import { importChatMessages } from './chatThreads';
 import { importEssays } from './essays';
 import { loadUserData } from './loadUserData';
 import { importMistakeCards } from './mistakes';
@@ -60,11 +57,9 @@ export async function importBackup(userId: string): Promise<ImportSummary | unde
 async function mergeBackup(userId: string, backup: Backup): Promise<ImportSummary> {
   const scope = getUserScope(userId);
   const changedEssayCount = await importEssays(userId, backup.essays);
-  await importChatMessages(userId, backup.chatMessages);
-  for (const attempt of backup.taskAttempts)
-    await storedTaskAttempts.write(scope, attempt.id, attempt);
-  for (const result of backup.puzzleResults)
-    await storedPuzzleResults.write(scope, result.id, result);
+  await importChatMessages(userId, backup.chatMessages.map(cancelPendingMessage));
+  await storedTaskAttempts.writeMany(scope, pairWithIds(backup.taskAttempts));
+  await storedPuzzleResults.writeMany(scope, pairWithIds(backup.puzzleResults));
   await importVocabularyContributions(userId, backup.vocabularyContributions);
   await importMistakeCards(userId, backup.mistakeCards);
   await updatePreferences(
@@ -72,16 +67,4 @@ async function mergeBackup(userId: string, backup: Backup): Promise<ImportSummar
     mergePreferences(usePreferencesStore.getState(), backup.preferences),
   );
   return { essayCount: backup.essays.length, changedEssayCount };
-}
-
-async function importChatMessages(userId: string, messages: ChatMessage[]): Promise<void> {
-  // The app resends a pending message, which could charge the importing account.
-  const settledMessages = messages.map((message): ChatMessage =>
-    message.isPending ? { ...message, isPending: undefined, failureReason: 'unexpected' } : message,
-  );
-  for (const [threadId, threadMessages] of Object.entries(groupBy(settledMessages, 'threadId'))) {
-    await updateChatThread(userId, threadId, (storedMessages) =>
-      sortBy(unionBy(storedMessages, threadMessages, 'id'), 'createdAt'),
-    );
-  }
 }

@@ -55,6 +55,19 @@ export function updateChatThread(
   });
 }
 
+/** Stores the messages that are not stored yet. None of `messages` may be pending. */
+export function importChatMessages(userId: string, messages: ChatMessage[]): Promise<void> {
+  const scope = getUserScope(userId);
+  return chatMutex.runExclusive(async () => {
+    const storedIds = new Set(await storedChatMessages.listIds(scope));
+    const newMessages = messages.filter((message) => !storedIds.has(getChatRecordId(message)));
+    await storedChatMessages.writeMany(
+      scope,
+      newMessages.map((message) => [getChatRecordId(message), message]),
+    );
+  });
+}
+
 function cacheThread(userId: string, threadId: string, messages: ChatMessage[]): void {
   useChatStore.setStateFor(userId, ({ messagesByThreadId }) => ({
     messagesByThreadId: new Map(messagesByThreadId).set(threadId, messages),

@@ -2,8 +2,16 @@ import { Mutex } from 'async-mutex';
 
 import { mergeImportedEssay } from '../domain/backup/mergeBackup';
 import { isEditable, type Essay } from '../domain/essay';
-import type { EssaySummary } from '../domain/essaySummary';
-import { readEssay, readSummaries, removeEssay, writeEssay } from '../storage/essayRecords';
+import { summariseEssay, type EssaySummary } from '../domain/essaySummary';
+import { pairWithIds } from '../storage/defineCollection';
+import {
+  readEssay,
+  readEssays,
+  readSummaries,
+  removeEssay,
+  writeEssay,
+  writeEssays,
+} from '../storage/essayRecords';
 import { getUserScope } from '../storage/keys';
 import { createUserStore } from './createUserStore';
 
@@ -62,13 +70,18 @@ export function updateEssay(
 export function importEssays(userId: string, importedEssays: Essay[]): Promise<number> {
   const scope = getUserScope(userId);
   return essayMutex.runExclusive(async () => {
-    let changedCount = 0;
-    for (const importedEssay of importedEssays) {
-      const essays = mergeImportedEssay(await readEssay(scope, importedEssay.id), importedEssay);
-      for (const essay of essays) await writeEssay(scope, essay);
-      if (essays.length > 0) changedCount += 1;
-    }
-    return changedCount;
+    const importedIds = importedEssays.map((essay) => essay.id);
+    const localEssaysById = new Map(pairWithIds(await readEssays(scope, importedIds)));
+    const merges = importedEssays.map((essay) =>
+      mergeImportedEssay(localEssaysById.get(essay.id), essay),
+    );
+    const draftCopies = merges.flatMap((merge) => merge.draftCopy ?? []);
+    const changedEssays = merges.flatMap((merge) => merge.essay ?? []);
+
+    // A draft is replaced only after its copy is stored.
+    await writeEssays(scope, draftCopies);
+    await writeEssays(scope, changedEssays);
+    return changedEssays.length;
   });
 }
 
@@ -82,9 +95,9 @@ export function removeEssayRecord(userId: string, essayId: string): Promise<void
 }
 
 async function storeEssay(userId: string, essay: Essay): Promise<void> {
-  const summary = await writeEssay(getUserScope(userId), essay);
+  await writeEssay(getUserScope(userId), essay);
   cacheEssay(userId, essay.id, essay);
-  replaceSummary(userId, essay.id, [summary]);
+  replaceSummary(userId, essay.id, [summariseEssay(essay)]);
 }
 
 function cacheEssay(userId: string, essayId: string, essay: Essay | null): void {

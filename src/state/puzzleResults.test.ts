@@ -72,7 +72,7 @@ describe("a guest's result", () => {
   });
 
   it('is kept when the move cannot write', async () => {
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk full'));
     await restartSession('user-1');
     await restartSession('user-1');
 

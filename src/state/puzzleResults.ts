@@ -21,8 +21,10 @@ export async function loadGuestPuzzleResults(): Promise<void> {
 /** Also moves the guest's results to the account. */
 export async function loadPuzzleResults(userId: string): Promise<void> {
   const scope = getUserScope(userId);
-  const guestResults = await storedPuzzleResults.readAll('guest');
-  const userResults = await storedPuzzleResults.readAll(scope);
+  const [guestResults, userResults] = await Promise.all([
+    storedPuzzleResults.readAll('guest'),
+    storedPuzzleResults.readAll(scope),
+  ]);
   usePuzzleResultStore.setStateFor(userId, { results: unionBy(userResults, guestResults, 'id') });
   runInBackground(moveGuestResults(guestResults, scope));
 }

@@ -54,7 +54,7 @@ describe('recordTaskAttempt', () => {
   });
 
   it('rejects when the write fails, so that the result is applied again', async () => {
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk full'));
 
     await expect(recordTaskAttempt(USER_ID, ESSAY)).rejects.toThrow('taskAttempt:feedback-1');
   });

@@ -5,6 +5,7 @@ import type { AnalysedEssay } from '../domain/essay';
 import { createContribution, type VocabularyContribution } from '../domain/vocabulary/contribution';
 import type { VocabularyOverview } from '../domain/vocabulary/overview';
 import type { VocabularyTotals } from '../domain/vocabulary/totals';
+import { pairWithIds } from '../storage/defineCollection';
 import { getUserScope } from '../storage/keys';
 import {
   refreshVocabularyCaches,
@@ -33,9 +34,7 @@ export async function importVocabularyContributions(
   userId: string,
   contributions: VocabularyContribution[],
 ): Promise<void> {
-  for (const contribution of contributions) {
-    await storedVocabularyContributions.write(getUserScope(userId), contribution.id, contribution);
-  }
+  await storedVocabularyContributions.writeMany(getUserScope(userId), pairWithIds(contributions));
   await loadVocabularyTotals(userId);
 }
 

@@ -5,6 +5,7 @@ import { countSchema } from '../domain/primitives';
 import { defineCollection } from './defineCollection';
 import { defineValue, type StoredValue } from './defineValue';
 import type { Scope } from './keys';
+import { parseValue } from './parseValue';
 
 /** At 3 bytes a character, a chunk is still far below Android's 2 MB limit for one row. */
 const CHUNK_LENGTH = 150_000;
@@ -25,7 +26,7 @@ export function defineChunkedCache<Value>(
     const chunks = await storedChunks.readMany(scope, range(chunkCount).map(String));
     if (chunkCount === 0 || chunks.length < chunkCount) return undefined;
     try {
-      return schema.parse(JSON.parse(chunks.join('')));
+      return parseValue(schema, JSON.parse(chunks.join('')));
     } catch {
       return undefined;
     }
@@ -33,16 +34,12 @@ export function defineChunkedCache<Value>(
 
   async function write(scope: Scope, value: Value): Promise<void> {
     const json = JSON.stringify(value);
-    const startIndexes = range(0, json.length, CHUNK_LENGTH);
+    const chunks = range(0, json.length, CHUNK_LENGTH).map((startIndex) =>
+      json.slice(startIndex, startIndex + CHUNK_LENGTH),
+    );
     await storedChunkCount.remove(scope);
-    for (const [chunkIndex, startIndex] of startIndexes.entries()) {
-      await storedChunks.write(
-        scope,
-        String(chunkIndex),
-        json.slice(startIndex, startIndex + CHUNK_LENGTH),
-      );
-    }
-    await storedChunkCount.write(scope, startIndexes.length);
+    await storedChunks.writeMany(scope, Object.entries(chunks));
+    await storedChunkCount.write(scope, chunks.length);
   }
 
   return { read, write, remove: storedChunkCount.remove };

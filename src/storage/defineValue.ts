@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { Scope } from './keys';
-import { readRecords, removeRecords, writeRecord } from './records';
+import { readRecords, removeRecords, writeRecords } from './records';
 
 export interface StoredValue<Value> {
   /** Undefined when the value is absent or unreadable. */
@@ -14,7 +14,7 @@ export interface StoredValue<Value> {
 export function defineValue<Value>(name: string, schema: z.ZodType<Value>): StoredValue<Value> {
   return {
     read: async (scope) => (await readRecords(scope, [name], schema))[0],
-    write: (scope, value) => writeRecord(scope, name, schema, value),
+    write: (scope, value) => writeRecords(scope, [[name, value]], schema),
     remove: (scope) => removeRecords(scope, [name]),
   };
 }

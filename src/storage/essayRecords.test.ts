@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { buildEssay } from '../../test/fixtures/records';
+import { listReadKeys } from '../../test/support/app/listReadKeys';
 import { failWrites, readAllStorage, restoreWrites } from '../../test/support/app/storageFaults';
 import { readAllEssays, readEssay, readSummaries, writeEssay } from './essayRecords';
 import { eraseScope } from './records';
@@ -32,6 +33,7 @@ it.each([0, 1, 2])(
   'keeps the summary equal to the essay when writes stop at index %i',
   async (stopIndex) => {
     await writeEssay(SCOPE, buildEssay({ title: 'Before' }));
+    await readSummaries(SCOPE);
     failWrites((writeIndex) => writeIndex >= stopIndex);
 
     await Promise.allSettled([writeEssay(SCOPE, buildEssay({ title: 'After' }))]);
@@ -40,6 +42,15 @@ it.each([0, 1, 2])(
     expect(await listTitles()).toEqual([(await readEssay(SCOPE, 'essay-1')).title]);
   },
 );
+
+it('reads no essay once the summaries are stored', async () => {
+  await writeEssay(SCOPE, buildEssay());
+  await readSummaries(SCOPE);
+
+  expect(await listReadKeys(() => readSummaries(SCOPE))).toEqual([
+    'greenpen:user:a:essaySummary:essay-1',
+  ]);
+});
 
 it('refuses to store an essay that could not be read back', async () => {
   await expect(writeEssay(SCOPE, buildEssay({ title: 'x'.repeat(201) }))).rejects.toThrow(

@@ -1,22 +1,32 @@
 import { essaySchema, type Essay } from '../domain/essay';
 import { essaySummarySchema, summariseEssay, type EssaySummary } from '../domain/essaySummary';
-import { defineCollection } from './defineCollection';
+import { defineCollection, pairWithIds } from './defineCollection';
 import type { Scope } from './keys';
 
 const essays = defineCollection('essay', essaySchema);
 const summaries = defineCollection('essaySummary', essaySummarySchema);
 
 export const readEssay = essays.read;
+export const readEssays = essays.readMany;
 export const readAllEssays = essays.readAll;
 
 /**
- * The summary is removed first and written last. An interrupted write therefore leaves it missing,
- * which readSummaries repairs, and never out of date.
+ * Leaves the summary absent, never out of date, until readSummaries rebuilds it. On iOS, writing so
+ * short a value would rewrite the whole storage manifest at every autosave.
  */
-export async function writeEssay(scope: Scope, essay: Essay): Promise<EssaySummary> {
+export async function writeEssay(scope: Scope, essay: Essay): Promise<void> {
   await summaries.remove(scope, essay.id);
   await essays.write(scope, essay.id, essay);
-  return rebuildSummary(scope, essay);
+}
+
+/** Like writeEssay, in batches. It also stores the summaries, which saves reading the essays back. */
+export async function writeEssays(scope: Scope, newEssays: Essay[]): Promise<void> {
+  await summaries.removeMany(
+    scope,
+    newEssays.map((essay) => essay.id),
+  );
+  await essays.writeMany(scope, pairWithIds(newEssays));
+  await rebuildSummaries(scope, newEssays);
 }
 
 export async function removeEssay(scope: Scope, essayId: string): Promise<void> {
@@ -32,15 +42,12 @@ export async function readSummaries(scope: Scope): Promise<EssaySummary[]> {
     scope,
     essayIds.filter((id) => !summarisedIds.has(id)),
   );
-  const rebuiltSummaries = await Promise.all(
-    unsummarisedEssays.map((essay) => rebuildSummary(scope, essay)),
-  );
-  return [...storedSummaries, ...rebuiltSummaries];
+  return [...storedSummaries, ...(await rebuildSummaries(scope, unsummarisedEssays))];
 }
 
-async function rebuildSummary(scope: Scope, essay: Essay): Promise<EssaySummary> {
-  const summary = summariseEssay(essay);
-  // The essay itself is stored, so a failed write here only means another rebuild at next launch.
-  await Promise.allSettled([summaries.write(scope, essay.id, summary)]);
-  return summary;
+async function rebuildSummaries(scope: Scope, storedEssays: Essay[]): Promise<EssaySummary[]> {
+  const newSummaries = storedEssays.map(summariseEssay);
+  // The essays are stored, so a failed write here only means another rebuild at the next launch.
+  await Promise.allSettled([summaries.writeMany(scope, pairWithIds(newSummaries))]);
+  return newSummaries;
 }

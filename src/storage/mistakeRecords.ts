@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { z } from 'zod';
 
 import { forecastSchema, updateForecast, type Forecast } from '../domain/mistakes/forecast';
@@ -51,11 +52,16 @@ export async function updateShards(
   );
   if (changes.length === 0) return forecast;
 
+  const [emptied, updated] = partition(changes, (change) => change.newCards.length === 0);
   await storedForecast.remove(scope);
-  for (const { shardId, newCards } of changes) {
-    if (newCards.length > 0) await storedShards.write(scope, shardId, newCards);
-    else await storedShards.remove(scope, shardId);
-  }
+  await storedShards.writeMany(
+    scope,
+    updated.map((change) => [change.shardId, change.newCards]),
+  );
+  await storedShards.removeMany(
+    scope,
+    emptied.map((change) => change.shardId),
+  );
   const oldCards = changes.flatMap((change) => change.oldCards);
   const newCards = changes.flatMap((change) => change.newCards);
   return cacheForecast(scope, updateForecast(forecast, oldCards, newCards));

@@ -3,21 +3,30 @@ import chunk from 'lodash/chunk';
 import type { z } from 'zod';
 
 import { getScopePrefix, type Scope } from './keys';
+import { parseValue } from './parseValue';
 import { reportStorageProblem, StorageWriteError } from './storageProblems';
 
 /** On a phone, multiGet takes time quadratic in its number of keys. */
 const READ_BATCH_SIZE = 250;
+/** On iOS, each call that adds a key rewrites a manifest of all keys and all short values. */
+const WRITE_BATCH_SIZE = 250;
 
 const unreadableKeys = new Set<string>();
 const erasedScopes = new Set<Scope>();
+let pendingKeyList: Promise<readonly string[]> | undefined;
 
 export async function listRecordNames(scope: Scope, namePrefix = ''): Promise<string[]> {
   const scopePrefix = getScopePrefix(scope);
   const keyPrefix = scopePrefix + namePrefix;
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
+  return (await listAllKeys())
     .filter((key) => key.startsWith(keyPrefix))
     .map((key) => key.slice(scopePrefix.length));
+}
+
+/** Overlapping calls, as at launch, share one result. Storage calls finish in the order made. */
+function listAllKeys(): Promise<readonly string[]> {
+  pendingKeyList ??= AsyncStorage.getAllKeys().finally(() => (pendingKeyList = undefined));
+  return pendingKeyList;
 }
 
 /** Returns the records that exist and are valid. An unreadable one is reported and left in place. */
@@ -32,7 +41,7 @@ export async function readRecords<Value>(
   return entries.flatMap(([key, text]) => {
     if (text === null) return [];
     try {
-      return [schema.parse(JSON.parse(text))];
+      return [parseValue(schema, JSON.parse(text))];
     } catch {
       markUnreadable(key);
       return [];
@@ -61,20 +70,28 @@ function markUnreadable(key: string): void {
   unreadableKeys.add(key);
 }
 
-/** Validates first, because a record that fails its schema could never be read back. */
-export async function writeRecord<Value>(
+/**
+ * Validates first, because a record that fails its schema could never be read back. After a
+ * rejection, any subset of `records` may have been written.
+ */
+export async function writeRecords<Value>(
   scope: Scope,
-  name: string,
+  records: [name: string, value: Value][],
   schema: z.ZodType<Value>,
-  value: Value,
 ): Promise<void> {
-  if (erasedScopes.has(scope)) return;
-  const key = getScopePrefix(scope) + name;
-  await runWrite(key, async () => {
-    const text = JSON.stringify(schema.parse(value));
-    if (unreadableKeys.has(key)) await copyUnreadableRecord(scope, name);
-    await AsyncStorage.setItem(key, text);
-  });
+  for (const batch of chunk(records, WRITE_BATCH_SIZE)) {
+    if (erasedScopes.has(scope)) return;
+    const names = batch.map(([name]) => name);
+    await runWrite(scope, names, async () => {
+      const entries: [key: string, text: string][] = [];
+      for (const [name, value] of batch) {
+        const key = getScopePrefix(scope) + name;
+        entries.push([key, JSON.stringify(parseValue(schema, value))]);
+        if (unreadableKeys.has(key)) await copyUnreadableRecord(scope, name);
+      }
+      await AsyncStorage.multiSet(entries);
+    });
+  }
 }
 
 async function copyUnreadableRecord(scope: Scope, name: string): Promise<void> {
@@ -87,7 +104,7 @@ async function copyUnreadableRecord(scope: Scope, name: string): Promise<void> {
 
 export async function removeRecords(scope: Scope, names: string[]): Promise<void> {
   const keys = names.map((name) => getScopePrefix(scope) + name);
-  if (keys.length > 0) await runWrite(keys.join(', '), () => AsyncStorage.multiRemove(keys));
+  if (keys.length > 0) await runWrite(scope, names, () => AsyncStorage.multiRemove(keys));
 }
 
 /** Removes a deleted account's records, and drops later writes from its requests still in flight. */
@@ -96,11 +113,14 @@ export async function eraseScope(scope: Scope): Promise<void> {
   await removeRecords(scope, await listRecordNames(scope));
 }
 
-async function runWrite(key: string, write: () => Promise<void>): Promise<void> {
+async function runWrite(scope: Scope, names: string[], write: () => Promise<void>): Promise<void> {
   try {
     await write();
   } catch (cause) {
     reportStorageProblem('write-failed');
-    throw new StorageWriteError(`write to storage key ${key} failed`, { cause });
+    throw new StorageWriteError(
+      `write to storage keys ${names.join(', ')} in scope ${scope} failed`,
+      { cause },
+    );
   }
 }

@@ -51,7 +51,7 @@ export function parseBackup(text: string): Backup {
   if (typeof header.version === 'number' && header.version > BACKUP_HEADER.version) {
     throw new BackupFileError('newer-version');
   }
-  const result = backupSchema.safeParse(json);
+  const result = z.compile(backupSchema).safeParse(json);
   if (!result.success) throw new BackupFileError('damaged', result.error);
   return result.data;
 }

@@ -7,42 +7,44 @@ describe('mergeImportedEssay', () => {
 
   it('ignores an older draft', () => {
     expect(mergeImportedEssay(localDraft, buildEssay({ body: 'Cities', updatedAt: 1 }))).toEqual(
-      [],
+      {},
     );
   });
 
   it('replaces a draft that the imported one continues', () => {
-    const essays = mergeImportedEssay(
+    const merge = mergeImportedEssay(
       localDraft,
       buildEssay({ body: 'Cities grow. Towns shrink.', updatedAt: 3 }),
     );
 
-    expect(essays).toMatchObject([{ id: 'essay-1', body: 'Cities grow. Towns shrink.' }]);
+    expect(merge).toEqual({
+      essay: expect.objectContaining({ body: 'Cities grow. Towns shrink.' }),
+    });
   });
 
   it('keeps local text that the newer draft lacks', () => {
-    const essays = mergeImportedEssay(
+    const merge = mergeImportedEssay(
       localDraft,
       buildEssay({ body: 'Towns shrink.', updatedAt: 3 }),
     );
 
-    expect(essays).toMatchObject([
-      { id: 'essay-1-2', title: 'Cities (this phone)', body: 'Cities grow.' },
-      { id: 'essay-1', body: 'Towns shrink.' },
-    ]);
+    expect(merge).toMatchObject({
+      draftCopy: { id: 'essay-1-2', title: 'Cities (this phone)', body: 'Cities grow.' },
+      essay: { id: 'essay-1', body: 'Towns shrink.' },
+    });
   });
 
   it('never replaces an analysed essay', () => {
-    expect(mergeImportedEssay(buildAnalysedEssay({ updatedAt: 1 }), localDraft)).toEqual([]);
+    expect(mergeImportedEssay(buildAnalysedEssay({ updatedAt: 1 }), localDraft)).toEqual({});
   });
 
   it('imports an essay that was being analysed as a draft with no request', () => {
-    const essays = mergeImportedEssay(
+    const merge = mergeImportedEssay(
       undefined,
       buildEssay({ status: 'analysing', pendingRequestId: 'request-1' }),
     );
 
-    expect(essays).toMatchObject([{ status: 'draft', pendingRequestId: undefined }]);
+    expect(merge).toMatchObject({ essay: { status: 'draft', pendingRequestId: undefined } });
   });
 });
 
