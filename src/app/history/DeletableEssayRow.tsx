@@ -22,12 +22,8 @@ interface DeletableEssayRowProps {
   onDelete: (summary: EssaySummary) => void;
 }
 
-export function DeletableEssayRow({
-  isEditing,
-  onDelete,
-  ...row
-}: DeletableEssayRowProps): ReactElement {
-  const { summary } = row;
+export function DeletableEssayRow({ onDelete, ...row }: DeletableEssayRowProps): ReactElement {
+  const { summary, isEditing } = row;
   const colors = useColors();
   const openEssay = useOpenEssay();
   const swipeableRef = useRef<SwipeableMethods>(null);

@@ -36,6 +36,8 @@ interface EssayRowProps {
   summary: EssaySummary;
   now: number;
   isEarlierVersion?: boolean;
+  /** Leaves out the status and the chevron, which makes room for a delete button. */
+  isEditing?: boolean;
   onPress: () => void;
 }
 
@@ -43,6 +45,7 @@ export function EssayRow({
   summary,
   now,
   isEarlierVersion = false,
+  isEditing = false,
   onPress,
 }: EssayRowProps): ReactElement {
   const { label, leading, trailing } = STATUS_VIEWS[summary.status];
@@ -63,7 +66,7 @@ export function EssayRow({
           <IconSquare text={String(overall)} tone={getScoreTone(overall)} />
         )
       }
-      trailing={trailing}
+      trailing={isEditing ? <></> : trailing}
       onPress={onPress}
     />
   );

@@ -6,18 +6,18 @@ import { GradientHeader } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import type { EssaySummary } from '../../domain/essaySummary';
-import { EXAM_MODES, type ExamMode } from '../../domain/examModes';
+import { EXAM_FORMATS, EXAM_MODES, type ExamMode } from '../../domain/examModes';
 import { useNow } from '../../hooks/useNow';
-import { useEssayStore } from '../../state/essays';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { DeleteEssayDialog } from './DeleteEssayDialog';
 import { HistoryList } from './HistoryList';
 import { ModeFilter } from './ModeFilter';
+import { useFocusedSummaries } from './useFocusedSummaries';
 import { useHistorySections } from './useHistorySections';
 
 export function HistoryScreen(): ReactElement {
-  const hasEssays = useEssayStore((state) => state.summaries.length > 0);
-  return hasEssays ? <EssayBrowser /> : <EmptyHistory />;
+  const summaries = useFocusedSummaries();
+  return summaries.length > 0 ? <EssayBrowser summaries={summaries} /> : <EmptyHistory />;
 }
 
 function EmptyHistory(): ReactElement {
@@ -33,9 +33,8 @@ function EmptyHistory(): ReactElement {
   );
 }
 
-function EssayBrowser(): ReactElement {
+function EssayBrowser({ summaries }: { summaries: EssaySummary[] }): ReactElement {
   const now = useNow();
-  const summaries = useEssayStore((state) => state.summaries);
   const [query, setQuery] = useState('');
   const [chosenMode, setChosenMode] = useState<ExamMode>();
   const [isEditing, setIsEditing] = useState(false);
@@ -43,7 +42,8 @@ function EssayBrowser(): ReactElement {
 
   const modes = EXAM_MODES.filter((mode) => summaries.some((summary) => summary.mode === mode));
   const selectedMode = modes.find((mode) => mode === chosenMode);
-  const sections = useHistorySections(selectedMode, query, now);
+  const sections = useHistorySections(summaries, selectedMode, query, now);
+  const hasMatches = sections.length > 0;
 
   function clearFilters(): void {
     setQuery('');
@@ -52,17 +52,19 @@ function EssayBrowser(): ReactElement {
 
   return (
     <Screen
-      isScrollable={sections.length === 0}
+      isScrollable={!hasMatches}
       header={
         <>
           <GradientHeader
             title="History"
             trailing={
-              <ChipButton
-                label={isEditing ? 'Done' : 'Edit'}
-                tone="gradient"
-                onPress={() => setIsEditing(!isEditing)}
-              />
+              hasMatches && (
+                <ChipButton
+                  label={isEditing ? 'Done' : 'Edit'}
+                  tone="gradient"
+                  onPress={() => setIsEditing(!isEditing)}
+                />
+              )
             }
           >
             <SearchField
@@ -76,7 +78,7 @@ function EssayBrowser(): ReactElement {
         </>
       }
     >
-      {sections.length > 0 ? (
+      {hasMatches ? (
         <HistoryList
           sections={sections}
           now={now}
@@ -87,7 +89,11 @@ function EssayBrowser(): ReactElement {
         <EmptyState
           icon="search"
           title="No essays match"
-          message="Check the spelling, or try fewer words."
+          message={
+            selectedMode
+              ? `We looked only in ${EXAM_FORMATS[selectedMode].label}.`
+              : 'Check the spelling, or try fewer words.'
+          }
           action={{ label: 'Show all essays', onPress: clearFilters }}
         />
       )}

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import type { EssaySummary } from '../../domain/essaySummary';
 import type { ExamMode } from '../../domain/examModes';
 import { formatCount } from '../../domain/formatCount';
 import {
@@ -8,14 +9,13 @@ import {
   searchChains,
   type HistorySection,
 } from '../../domain/history';
-import { useEssayStore } from '../../state/essays';
 
 export function useHistorySections(
+  summaries: EssaySummary[],
   mode: ExamMode | undefined,
   query: string,
   now: number,
 ): HistorySection[] {
-  const summaries = useEssayStore((state) => state.summaries);
   const deferredQuery = useDeferredValue(query.trim());
   const chains = useMemo(
     () => groupIntoChains(summaries.filter((summary) => !mode || summary.mode === mode)),

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { GradientHeader } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
+import { MaxFontScaleContext, Text } from '../../components/ui/Text';
 import { GAP } from '../../constants/layout';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { MAX_DRAFT_LENGTH } from '../../domain/limits';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { BalanceChip } from '../shared/BalanceChip';
 
@@ -16,10 +19,11 @@ interface HomeHeaderProps {
 
 export function HomeHeader({ title, subtitle }: HomeHeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  const isShortScreen = useIsShortScreen();
   return (
     <GradientHeader
       title={title}
-      subtitle={subtitle}
+      subtitle={isShortScreen ? undefined : subtitle}
       trailing={
         <>
           <BalanceChip tone="gradient" />
@@ -33,27 +37,35 @@ export function HomeHeader({ title, subtitle }: HomeHeaderProps): ReactElement {
         </>
       }
     >
-      <View style={styles.actions}>
-        <Button
-          label="New essay"
-          icon="edit-3"
-          variant="gradientFilled"
-          onPress={() => navigation.navigate('Editor')}
-          style={styles.mainAction}
-        />
-        <Button
-          label="Scan"
-          icon="camera"
-          variant="gradientShaded"
-          onPress={() => navigation.navigate('Camera', { remainingLength: MAX_DRAFT_LENGTH })}
-        />
-      </View>
+      {isShortScreen && (
+        <Text variant="caption" color="onGradient" style={styles.fullWidthSubtitle}>
+          {subtitle}
+        </Text>
+      )}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.actions}>
+          <Button
+            label="New essay"
+            icon="edit-3"
+            variant="gradientFilled"
+            onPress={() => navigation.navigate('Editor')}
+            style={styles.mainAction}
+          />
+          <Button
+            label="Scan"
+            icon="camera"
+            variant="gradientShaded"
+            onPress={() => navigation.navigate('Camera', { remainingLength: MAX_DRAFT_LENGTH })}
+          />
+        </View>
+      </MaxFontScaleContext>
     </GradientHeader>
   );
 }
 
 const styles = StyleSheet.create({
   settings: { marginRight: -10 },
+  fullWidthSubtitle: { marginVertical: -8 },
   actions: { flexDirection: 'row', gap: GAP, marginTop: 10 },
   mainAction: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
 
 import { rejectWithNetworkError, stubCallable } from '../../../test/fakes/fakeFirebase';
 import { buildAnalysedEssay, buildEssay } from '../../../test/fixtures/records';
@@ -27,6 +28,34 @@ it('shows the average score', async () => {
   await renderApp({ essays: ESSAYS });
 
   expect(await screen.findByText('Average 64')).toBeOnTheScreen();
+});
+
+it('shows a streak from the second consecutive day', async () => {
+  const yesterdaysEssay = buildAnalysedEssay({ createdAt: subDays(Date.now(), 1).getTime() });
+
+  await renderApp({ essays: [yesterdaysEssay, buildAnalysedEssay({ id: 'today' })] });
+
+  expect(await screen.findByText('2 essays in the last 7 days')).toBeOnTheScreen();
+  expect(screen.getByText('2-day streak')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Today: 1 essay')).toBeOnTheScreen();
+});
+
+it('calls one day no streak', async () => {
+  await renderApp({ essays: [buildAnalysedEssay()] });
+
+  await screen.findByText('1 essay in the last 7 days');
+
+  expect(screen.queryByText(/streak/)).not.toBeOnTheScreen();
+});
+
+it('shows a draft that was saved while the Editor covered it', async () => {
+  await renderApp();
+  await pressButton('New essay');
+  await userEvent.paste(await screen.findByLabelText('Title'), 'Museums');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Museums/ })).toBeOnTheScreen();
 });
 
 it('reopens the latest draft', async () => {

@@ -11,13 +11,13 @@ import { describeGoal } from '../../domain/goal/describeGoal';
 import { useBalanceTenths } from '../../hooks/useBalanceTenths';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useNow } from '../../hooks/useNow';
-import { useEssayStore } from '../../state/essays';
 import { usePreferencesStore } from '../../state/preferences';
 import { GoalOfferCard } from '../goal/GoalOfferCard';
+import { useFocusedSummaries } from '../history/useFocusedSummaries';
 import { OfflineNotice } from '../shared/OfflineNotice';
-import { StreakCard } from '../stats/StreakCard';
 import { HomeHeader } from './HomeHeader';
 import { LastScoreCard } from './LastScoreCard';
+import { StreakCard } from './StreakCard';
 import { UpNext } from './UpNext';
 
 export function HomeScreen(): ReactElement {
@@ -25,7 +25,7 @@ export function HomeScreen(): ReactElement {
   const greeting = useIsShortScreen() ? 'Hello' : getGreeting(now);
   const goal = usePreferencesStore((preferences) => preferences.goal);
   const balanceTenths = useBalanceTenths();
-  const summaries = useEssayStore((state) => state.summaries);
+  const summaries = useFocusedSummaries();
   const scoredSummaries = useMemo(() => listScoredSummaries(summaries), [summaries]);
   const hasScores = scoredSummaries.length > 0;
   const isNewAccount = !hasScores && (balanceTenths ?? SIGNUP_GRANT_TENTHS) === SIGNUP_GRANT_TENTHS;
@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
             <LastScoreCard scoredSummaries={scoredSummaries} />
           </Entrance>
           <Entrance index={1}>
-            <StreakCard />
+            <StreakCard scoredSummaries={scoredSummaries} now={now} />
             <GoalOfferCard />
           </Entrance>
         </>
@@ -70,6 +70,7 @@ export function HomeScreen(): ReactElement {
 
 function getGreeting(now: number): string {
   const hour = getHours(now);
+  if (hour < 5) return 'Hello';
   if (hour < 12) return 'Good morning';
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }

@@ -1,4 +1,3 @@
-import meanBy from 'lodash/meanBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { CARD_PADDING, MIN_TARGET_SIZE } from '../../constants/layout';
 import { getDisplayTitle } from '../../domain/essay';
 import type { ScoredSummary } from '../../domain/essaySummary';
 import { formatBand } from '../../domain/scoring/bands';
+import { calculateAverageScore } from '../../domain/stats/scoreStats';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
@@ -28,7 +28,7 @@ export function LastScoreCard({
   if (!last) return null;
 
   const { overall, bandEstimate } = last.result;
-  const averageScore = Math.round(meanBy(scoredSummaries, (summary) => summary.result.overall));
+  const averageScore = calculateAverageScore(scoredSummaries);
   return (
     <Card style={styles.card}>
       <ScoreRing score={overall} size={isShortScreen ? 76 : 92} />

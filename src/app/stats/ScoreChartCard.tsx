@@ -8,6 +8,7 @@ import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Text } from '../../components/ui/Text';
+import { formatScoreChange } from '../../domain/comparison/compareScores';
 import { getDisplayTitle } from '../../domain/essay';
 import type { ScoredSummary } from '../../domain/essaySummary';
 import { formatCount } from '../../domain/formatCount';
@@ -91,10 +92,11 @@ export function ScoreChartCard({ summaries, goal }: ScoreChartCardProps): ReactE
 
 function ChangeChip({ change }: { change: number }): ReactElement | null {
   if (change === 0) return null;
+  const label = `${formatScoreChange(change)} so far`;
   return change > 0 ? (
-    <Chip icon="trending-up" label={`+${change}`} tone="primary" />
+    <Chip icon="trending-up" label={label} tone="primary" />
   ) : (
-    <Chip icon="trending-down" label={`−${-change}`} />
+    <Chip icon="trending-down" label={label} />
   );
 }
 

@@ -20,17 +20,17 @@ export function StatTiles({ summaries }: { summaries: ScoredSummary[] }): ReactE
   return (
     <View style={styles.tiles}>
       <StatTile
-        label="Average"
+        label={'Average\nscore'}
         figure={averageScore}
         accessibilityLabel={`Average score: ${averageScore ?? 'none yet'}`}
       />
       <StatTile
-        label={summaries.length === 1 ? 'Essay' : 'Essays'}
+        label={summaries.length === 1 ? 'Essay\nscored' : 'Essays\nscored'}
         figure={summaries.length.toLocaleString('en-GB')}
         accessibilityLabel={`${formatCount(summaries.length, 'essay')} scored`}
       />
       <StatTile
-        label="Puzzles"
+        label={'Puzzles\nsolved'}
         figure={solvePercentage}
         accessibilityLabel={`Puzzles solved: ${solvePercentage ?? 'none yet'}`}
       />
@@ -56,7 +56,7 @@ function StatTile({ label, figure, accessibilityLabel }: StatTileProps): ReactEl
       <Text variant="title" color={figure ? 'text' : 'textSecondary'}>
         {figure ?? '–'}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" align="center">
         {label}
       </Text>
     </Card>
@@ -65,5 +65,5 @@ function StatTile({ label, figure, accessibilityLabel }: StatTileProps): ReactEl
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tile: { flexGrow: 1, gap: 0, paddingLeft: 14, paddingRight: 4 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 0, paddingHorizontal: 4, paddingVertical: GAP },
 });

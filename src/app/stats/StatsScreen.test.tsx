@@ -89,11 +89,3 @@ it('shows the spelling corrections', async () => {
 
   expect(await screen.findByLabelText('recieve, corrected to receive, 2 times')).toBeOnTheScreen();
 });
-
-it('shows the streak on Home', async () => {
-  await renderApp({ essays: ESSAYS });
-
-  expect(await screen.findByText('2 essays in the last 7 days')).toBeOnTheScreen();
-  expect(screen.getByText('2-day streak')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Today: 1 essay')).toBeOnTheScreen();
-});

@@ -91,6 +91,7 @@ export function VocabularyList({ overview, onSelect }: VocabularyListProps): Rea
       }
       ListEmptyComponent={renderPlaceholder()}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

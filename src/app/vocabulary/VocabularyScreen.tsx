@@ -16,7 +16,7 @@ export function VocabularyScreen(): ReactElement {
   if (overview?.growth.length === 0) return <EmptyVocabulary />;
 
   return (
-    <Screen header={<GradientHeader title="Vocabulary" isOverlapped />} isScrollable={!overview}>
+    <Screen header={<GradientHeader title="Vocabulary" />} isScrollable={!overview}>
       {!overview &&
         (error === undefined ? <Skeleton /> : <ErrorNotice error={error} onRetry={reload} />)}
       {overview && <VocabularyList overview={overview} onSelect={setSelection} />}

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { CARD_PADDING, GUTTER } from '../../constants/layout';
 import { MAX_FONT_SCALE } from '../../constants/typography';
-import { SvgLabel } from '../sourceMaterial/chart/SvgLabel';
-import { useColors } from '../ui/ThemeProvider';
 import { ChartAxes } from './ChartAxes';
 import { ChartSeries } from './ChartSeries';
-import { calculateLayout, type LineChartLayout } from './lineChartLayout';
+import { calculateLayout } from './lineChartLayout';
 import { PointButtons, type PointAction } from './PointButtons';
+import { ThresholdLegend, ThresholdLine } from './Threshold';
 
 const FONT_SIZE = 11;
 
@@ -46,59 +45,27 @@ export function LineChart({
   const values = points.map((point) => point.value);
 
   return (
-    <View
-      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-      style={{ height: layout.height }}
-    >
-      <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
-        <Svg width={width} height={layout.height}>
-          <ChartAxes layout={layout} timestamps={points.map((point) => point.timestamp)} />
-          {threshold && <ThresholdLine layout={layout} firstValue={values[0]} {...threshold} />}
-          <ChartSeries layout={layout} values={values} hasDots={pointActions !== undefined} />
-        </Svg>
-      </View>
-      {pointActions && <PointButtons layout={layout} actions={pointActions} />}
-    </View>
-  );
-}
-
-interface ThresholdLineProps extends Threshold {
-  layout: LineChartLayout;
-  firstValue?: number;
-}
-
-/** The label goes on the side of the line away from the start of the series, if there is room. */
-function ThresholdLine({
-  layout,
-  value,
-  label,
-  firstValue = value,
-}: ThresholdLineProps): ReactElement {
-  const colors = useColors();
-  const { plot, fontSize, getY } = layout;
-  const y = getY(value);
-  const labelHeight = fontSize * 1.4;
-  const isLabelAbove = firstValue <= value ? y > labelHeight : y + labelHeight > plot.bottom;
-  return (
     <>
-      <Line
-        x1={plot.left}
-        x2={plot.right}
-        y1={y}
-        y2={y}
-        stroke={colors.info}
-        strokeWidth={1.25}
-        strokeDasharray="4 4"
-      />
-      <SvgLabel
-        x={plot.left + 4}
-        y={isLabelAbove ? y - fontSize / 2 : y + labelHeight}
-        fontSize={fontSize}
-        fill={colors.info}
-        textAnchor="start"
+      {threshold && <ThresholdLegend label={threshold.label} />}
+      <View
+        onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+        style={{ height: layout.height }}
       >
-        {label}
-      </SvgLabel>
+        <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
+          <Svg width={width} height={layout.height}>
+            <ChartAxes layout={layout} timestamps={points.map((point) => point.timestamp)} />
+            {threshold && (
+              <ThresholdLine
+                left={layout.plot.left}
+                right={layout.plot.right}
+                y={layout.getY(threshold.value)}
+              />
+            )}
+            <ChartSeries layout={layout} values={values} hasDots={pointActions !== undefined} />
+          </Svg>
+        </View>
+        {pointActions && <PointButtons layout={layout} actions={pointActions} />}
+      </View>
     </>
   );
 }

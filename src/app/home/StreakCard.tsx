@@ -8,18 +8,22 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/ThemeProvider';
 import { RADII } from '../../constants/layout';
+import type { ScoredSummary } from '../../domain/essaySummary';
 import { formatCount } from '../../domain/formatCount';
 import { calculateStreak, type StreakDay } from '../../domain/stats/streak';
-import { useNow } from '../../hooks/useNow';
-import { useEssayStore } from '../../state/essays';
 
-export function StreakCard(): ReactElement {
-  const summaries = useEssayStore((state) => state.summaries);
-  const now = useNow();
+const MIN_STREAK_DAY_COUNT = 2;
+
+interface StreakCardProps {
+  scoredSummaries: ScoredSummary[];
+  now: number;
+}
+
+export function StreakCard({ scoredSummaries, now }: StreakCardProps): ReactElement {
   const { days, essayCount, consecutiveDayCount } = useMemo(() => {
-    const analysisTimestamps = summaries.flatMap(({ result }) => result?.analysedAt ?? []);
+    const analysisTimestamps = scoredSummaries.map(({ result }) => result.analysedAt);
     return calculateStreak(analysisTimestamps, now);
-  }, [summaries, now]);
+  }, [scoredSummaries, now]);
 
   return (
     <Card>
@@ -27,7 +31,7 @@ export function StreakCard(): ReactElement {
         <Text variant="label" role="heading" style={styles.title}>
           {`${essayCount > 0 ? formatCount(essayCount, 'essay') : 'No essays'} in the last 7 days`}
         </Text>
-        {consecutiveDayCount > 0 && (
+        {consecutiveDayCount >= MIN_STREAK_DAY_COUNT && (
           <Chip label={`${consecutiveDayCount}-day streak`} tone="warning" />
         )}
       </View>
@@ -71,8 +75,8 @@ function DayMarker({ date, essayCount, isToday }: StreakDay & { isToday: boolean
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  title: { flexGrow: 1, flexBasis: '45%' },
   days: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { alignItems: 'center', gap: 4 },
   circle: {
