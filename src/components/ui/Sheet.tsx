@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -17,6 +17,9 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** BottomSheet takes its handle as a component type, so the title row reaches it by context. */
+const TitleRowContext = createContext<ReactNode>(null);
+
 /** Open for as long as it is rendered, and as tall as its content. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const colors = useColors();
@@ -24,6 +27,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   // The index runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
+  const titleRow = (
+    <View style={styles.titleRow}>
+      <Text variant="title" role="heading" style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon="x" label="Close" color="textSecondary" onPress={onClose} />
+    </View>
+  );
+
   return (
     <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView>
@@ -31,39 +43,42 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
         />
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
-        <BottomSheet
-          enablePanDownToClose
-          animatedIndex={animatedIndex}
-          // By default the sheet is one "adjustable" element, which hides its content from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={SheetHandle}
-          topInset={insets.top + GUTTER}
-          onClose={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
-              <View style={styles.titleRow}>
-                <Text variant="title" role="heading" style={styles.fill}>
-                  {title}
-                </Text>
-                <IconButton icon="x" label="Close" color="textSecondary" onPress={onClose} />
+        <TitleRowContext value={titleRow}>
+          <BottomSheet
+            enablePanDownToClose
+            animatedIndex={animatedIndex}
+            // By default the sheet is one "adjustable" element, which hides its content from VoiceOver.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            topInset={insets.top + GUTTER}
+            onClose={onClose}
+            style={[styles.sheet, { backgroundColor: colors.surface }]}
+          >
+            <BottomSheetScrollView>
+              <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </TitleRowContext>
       </GestureHandlerRootView>
     </Overlay>
   );
 }
 
+/** Does not scroll with the content, so Close stays in reach. */
 function SheetHandle(): ReactElement {
   const colors = useColors();
-  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+  const titleRow = use(TitleRowContext);
+  return (
+    <>
+      <View style={[styles.handle, { backgroundColor: colors.border }]} />
+      {titleRow}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -77,6 +92,12 @@ const styles = StyleSheet.create({
     marginBottom: 4,
     borderRadius: 2,
   },
-  content: { gap: GAP, paddingHorizontal: GUTTER },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -GAP },
+  content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 8 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER - GAP,
+    paddingBottom: 4,
+  },
 });

@@ -16,6 +16,11 @@ jest.mock('firebase/firestore/lite', () => require('../../fakes/fakeFirebase').f
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  // The library's mock does not render the handle, which holds a Sheet's title and Close button.
+  default: ({ handleComponent, children }) => {
+    const { createElement, Fragment } = require('react');
+    return createElement(Fragment, null, createElement(handleComponent), children);
+  },
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
