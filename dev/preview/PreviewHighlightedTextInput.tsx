@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
@@ -53,8 +52,21 @@ function Paragraph({ spans }: { spans: StyledSpan[] }): ReactElement {
   );
 }
 
+function isSameSpan(first: StyledSpan, second: StyledSpan | undefined): boolean {
+  return (
+    first.text === second?.text &&
+    first.style?.color === second.style?.color &&
+    first.style?.backgroundColor === second.style?.backgroundColor
+  );
+}
+
 /** A keystroke renders and lays out only its own paragraph. */
-const MemoizedParagraph = memo(Paragraph, isEqual);
+const MemoizedParagraph = memo(
+  Paragraph,
+  (previous, next) =>
+    previous.spans.length === next.spans.length &&
+    previous.spans.every((span, index) => isSameSpan(span, next.spans[index])),
+);
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },

@@ -16,7 +16,7 @@ import { useSessionStore } from './session';
 
 const RESPONSE = { reply: 'Start with a plan.', balanceTenths: 28 };
 
-async function sendAndSettle(text, threadId = 'general', replacedId = undefined) {
+async function sendMessage(text, threadId = 'general', replacedId = undefined) {
   await sendChatMessage(USER_ID, threadId, text, replacedId);
   await flushPromises();
 }
@@ -26,7 +26,7 @@ async function listTexts(threadId = 'general') {
 }
 
 /** Ends the running requests, as killing the app does, and starts again from storage. */
-async function relaunch() {
+async function relaunchApp() {
   useSessionStore.setState({ userId: undefined });
   await flushPromises();
   await restartSession();
@@ -35,7 +35,7 @@ async function relaunch() {
 }
 
 /** Returns a function that delivers the reply. */
-function holdReply() {
+function deferReply() {
   let resolveReply;
   stubCallable('chatTutor', () => new Promise((resolve) => (resolveReply = resolve)));
   return () => {
@@ -58,13 +58,13 @@ beforeEach(async () => {
 afterEach(restoreWrites);
 
 it('stores the question and its reply', async () => {
-  await sendAndSettle(' How do I start? ');
+  await sendMessage(' How do I start? ');
 
   expect(await listTexts()).toEqual(['How do I start?', 'Start with a plan.']);
 });
 
 it('caches the balance that the server returns', async () => {
-  await sendAndSettle('How do I start?');
+  await sendMessage('How do I start?');
 
   expect(useProfileStore.getState().profile.balanceTenths).toBe(28);
 });
@@ -72,16 +72,16 @@ it('caches the balance that the server returns', async () => {
 it('lets the server delete a stored reply', async () => {
   const acknowledgeResult = stubCallable('acknowledgeResult', () => ({}));
 
-  await sendAndSettle('How do I start?');
+  await sendMessage('How do I start?');
 
   expect(acknowledgeResult.mock.calls).toEqual([[{ requestId: listRequestIds(chatTutor)[0] }]]);
 });
 
 it("sends the essay, the explanation language and that thread's history", async () => {
-  await sendAndSettle('A general question');
-  await sendAndSettle('First', 'essay-1');
+  await sendMessage('A general question');
+  await sendMessage('First', 'essay-1');
 
-  await sendAndSettle('Second', 'essay-1');
+  await sendMessage('Second', 'essay-1');
 
   expect(chatTutor.mock.lastCall[0]).toMatchObject({
     message: 'Second',
@@ -97,7 +97,7 @@ it("sends the essay, the explanation language and that thread's history", async 
 it('marks a question as failed when the model fails', async () => {
   chatTutor.mockImplementation(() => rejectWith({ reason: 'model-failed' }));
 
-  await sendAndSettle('How do I start?');
+  await sendMessage('How do I start?');
 
   expect(await loadChatThread(USER_ID, 'general')).toMatchObject([
     { text: 'How do I start?', isPending: false, failureReason: 'model-failed' },
@@ -106,9 +106,9 @@ it('marks a question as failed when the model fails', async () => {
 
 it('resends a failed question under a new request id', async () => {
   chatTutor.mockImplementationOnce(() => rejectWith({ reason: 'model-failed' }));
-  await sendAndSettle('How do I start?');
+  await sendMessage('How do I start?');
 
-  await sendAndSettle('How do I start?', 'general', listRequestIds(chatTutor)[0]);
+  await sendMessage('How do I start?', 'general', listRequestIds(chatTutor)[0]);
 
   expect(listRequestIds(chatTutor)).toHaveLength(2);
   expect(await listTexts()).toEqual(['How do I start?', 'Start with a plan.']);
@@ -116,7 +116,7 @@ it('resends a failed question under a new request id', async () => {
 
 it('repeats the same request when the connection returns', async () => {
   chatTutor.mockImplementationOnce(rejectWithNetworkError);
-  await sendAndSettle('How do I start?');
+  await sendMessage('How do I start?');
 
   useConnectivityStore.setState({ isOnline: true });
   await flushPromises();
@@ -127,9 +127,9 @@ it('repeats the same request when the connection returns', async () => {
 
 it('repeats the same request after a restart', async () => {
   chatTutor.mockImplementationOnce(rejectWithNetworkError);
-  await sendAndSettle('How do I start?');
+  await sendMessage('How do I start?');
 
-  await relaunch();
+  await relaunchApp();
 
   expect(listRequestIds(chatTutor)).toHaveLength(1);
   expect(await listTexts()).toEqual(['How do I start?', 'Start with a plan.']);
@@ -138,14 +138,14 @@ it('repeats the same request after a restart', async () => {
 it.each([0, 1, 2, 3])(
   'stores the reply once when writes fail from write %i',
   async (firstIndex) => {
-    const deliverReply = holdReply();
-    await sendAndSettle('How do I start?');
+    const deliverReply = deferReply();
+    await sendMessage('How do I start?');
     failWrites((writeIndex) => writeIndex >= firstIndex);
     await deliverReply();
     restoreWrites();
     stubCallable('chatTutor', () => RESPONSE);
 
-    await relaunch();
+    await relaunchApp();
 
     expect(await loadChatThread(USER_ID, 'general')).toMatchObject([
       { text: 'How do I start?', isPending: false },
@@ -157,14 +157,14 @@ it.each([0, 1, 2, 3])(
 it('sends nothing when the question cannot be stored', async () => {
   failWrites(() => true);
 
-  await expect(sendAndSettle('How do I start?')).rejects.toThrow('write to storage key');
+  await expect(sendMessage('How do I start?')).rejects.toThrow('write to storage key');
 
   expect(chatTutor).not.toHaveBeenCalled();
 });
 
 it('keeps a late reply out of another account', async () => {
-  const deliverReply = holdReply();
-  await sendAndSettle('How do I start?');
+  const deliverReply = deferReply();
+  await sendMessage('How do I start?');
   await openAccount({ userId: 'user-2' });
 
   await deliverReply();
@@ -174,8 +174,8 @@ it('keeps a late reply out of another account', async () => {
 });
 
 it('deletes one thread and keeps the others', async () => {
-  await sendAndSettle('About essay 1', 'essay-1');
-  await sendAndSettle('About essay 10', 'essay-10');
+  await sendMessage('About essay 1', 'essay-1');
+  await sendMessage('About essay 10', 'essay-10');
 
   await deleteChatThread(USER_ID, 'essay-1');
 
@@ -184,8 +184,8 @@ it('deletes one thread and keeps the others', async () => {
 });
 
 it('leaves no record of a thread that is deleted while its reply is on the way', async () => {
-  const deliverReply = holdReply();
-  await sendAndSettle('About my essay', 'essay-1');
+  const deliverReply = deferReply();
+  await sendMessage('About my essay', 'essay-1');
   await saveChatDraft(USER_ID, 'essay-1', 'And also');
 
   await deleteChatThread(USER_ID, 'essay-1');

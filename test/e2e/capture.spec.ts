@@ -1,5 +1,10 @@
 import { TRANSPORT_ESSAY } from '../fixtures/essays';
-import { chooseFromGallery, createPagePhoto, denyCamera } from '../support/browser/camera';
+import {
+  chooseFromGallery,
+  createPagePhoto,
+  denyCamera,
+  takePhoto,
+} from '../support/browser/camera';
 import { getEssayInput } from '../support/browser/editor';
 import { expect, test } from '../support/browser/fixtures';
 import { signUp } from '../support/browser/signIn';
@@ -82,7 +87,7 @@ test('a photo from the camera is shown for review', async ({ page, context }) =>
   await context.grantPermissions(['camera']);
   await page.getByRole('button', { name: 'Scan' }).click();
 
-  await page.getByRole('button', { name: 'Take photo' }).click();
+  await takePhoto(page);
   await page.getByRole('button', { name: 'Done (1)' }).click();
 
   await expect(page.getByRole('img', { name: 'Photo of your page' })).toBeVisible();

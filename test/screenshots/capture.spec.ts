@@ -1,5 +1,10 @@
 import { TRANSPORT_ESSAY } from '../fixtures/essays';
-import { chooseFromGallery, createPagePhoto, denyCamera } from '../support/browser/camera';
+import {
+  chooseFromGallery,
+  createPagePhoto,
+  denyCamera,
+  takePhoto,
+} from '../support/browser/camera';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
 import { signUp } from '../support/browser/signIn';
@@ -17,7 +22,7 @@ test('camera', async ({ page, context }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await context.grantPermissions(['camera']);
   await page.getByRole('button', { name: 'Scan' }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
+  await takePhoto(page);
   await page.locator('video').evaluate((video) => video.pause());
   await captureScreen(page, 'camera');
 

@@ -114,7 +114,7 @@ test('prompt generator', async ({ page }) => {
   await captureScreen(page, 'editor-prompt-limit');
 
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Show chart' }).click();
+  await page.getByRole('button', { name: /^Show (chart|notes)/ }).click();
   await page.getByRole('button', { name: 'Remove this material' }).click();
   await captureScreen(page, 'editor-remove-material');
 });

@@ -45,6 +45,12 @@ it("turns off the phone's own corrections", async () => {
   });
 });
 
+it('lets a scroll that starts on the essay cancel the press that would focus it', async () => {
+  await openEditor();
+
+  expect(screen.getByLabelText('Essay')).toHaveProp('rejectResponderTermination', false);
+});
+
 it('refuses a title past its limit with a message', async () => {
   await openEssay();
 

@@ -1,6 +1,7 @@
 import {
   createContext,
   createElement,
+  memo,
   use,
   type ComponentType,
   type ReactElement,
@@ -21,15 +22,17 @@ export interface HighlightedTextInputProps extends Omit<
   spans: StyledSpan[];
 }
 
+/** The style is passed as separate props, so that `memo` compares it by value. */
+const MarkedText = memo(function MarkedText({
+  text,
+  ...style
+}: { text: string } & TextStyle): ReactElement {
+  return <Text style={style}>{text}</Text>;
+});
+
 export function renderSpans(spans: StyledSpan[]): ReactNode {
   return spans.map(({ text, style }, index) =>
-    style ? (
-      <Text key={index} style={style}>
-        {text}
-      </Text>
-    ) : (
-      text
-    ),
+    style ? <MarkedText key={index} text={text} {...style} /> : text,
   );
 }
 

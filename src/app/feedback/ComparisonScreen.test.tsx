@@ -9,19 +9,29 @@ async function openComparison(essays = [buildMarkedEssay(), buildRevisedEssay()]
   await screen.findByRole('heading', { name: 'What changed' });
 }
 
-it('shows the overall change and the change of a criterion', async () => {
+it('shows the overall change', async () => {
   await openComparison();
 
   expect(screen.getByLabelText('Up 7 points')).toBeOnTheScreen();
+});
+
+it('shows the change of a criterion', async () => {
+  await openComparison();
+
   expect(screen.getByText('69 to 87')).toBeOnTheScreen();
 });
 
-it('counts the fixed corrections and lists the others', async () => {
+it('counts the fixed corrections', async () => {
+  await openComparison();
+
+  expect(screen.getByText('5 of 6 corrections fixed')).toBeOnTheScreen();
+});
+
+it('lists the unfixed corrections on request', async () => {
   await openComparison();
 
   await pressButton('Show 1 still to fix');
 
-  expect(screen.getByText('5 of 6 corrections fixed')).toBeOnTheScreen();
   expect(screen.getByLabelText('Change “big burden” to “heavy burden”')).toBeOnTheScreen();
 });
 

@@ -20,15 +20,19 @@ interface MessageListProps {
 export function MessageList({ messages, sender }: MessageListProps): ReactElement {
   const [hiddenCount, setHiddenCount] = useState(Math.max(0, messages.length - PAGE_SIZE));
   const latestMessage = messages.at(-1);
-  const { scrollRef, scrollToLatest, handleLatestLayout } = useScrollToLatest(latestMessage);
+  const { scrollRef, handleListLayout, handleDragStart, handleLatestRowLayout } =
+    useScrollToLatest(latestMessage);
   const outcome = latestMessage?.role === 'tutor' ? 'The tutor has replied' : 'No reply this time';
   useOutcomeAnnouncement(latestMessage?.isPending === true, outcome);
 
   return (
     <ScrollView
       ref={scrollRef}
+      role="log"
+      aria-label="Conversation"
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToLatest}
+      onLayout={handleListLayout}
+      onScrollBeginDrag={handleDragStart}
       contentContainerStyle={styles.content}
     >
       {hiddenCount > 0 && (
@@ -42,7 +46,7 @@ export function MessageList({ messages, sender }: MessageListProps): ReactElemen
       {messages.slice(hiddenCount).map((message) => (
         <View
           key={message.id}
-          onLayout={message === latestMessage ? handleLatestLayout : undefined}
+          onLayout={message === latestMessage ? handleLatestRowLayout : undefined}
           style={styles.row}
         >
           {message.role === 'user' ? (

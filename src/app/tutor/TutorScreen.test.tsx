@@ -1,8 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import range from 'lodash/range';
+import { ScrollView } from 'react-native';
 
 import { rejectWith, stubCallable } from '../../../test/fakes/fakeFirebase';
 import { USER_ID } from '../../../test/fixtures/records';
+import { advanceTime } from '../../../test/support/app/editor';
 import { pressButton, renderApp, setIsOnline } from '../../../test/support/app/renderApp';
 import { failWrites, restoreWrites } from '../../../test/support/app/storageFaults';
 import { saveChatDraft } from '../../state/chatDrafts';
@@ -38,15 +40,22 @@ it('shows a reply with its list and emphasis', async () => {
   expect(screen.getByText('1.')).toBeOnTheScreen();
 });
 
-it('shows that the tutor is typing, and blocks a second message meanwhile', async () => {
-  chatTutor.mockImplementation(() => new Promise(() => {}));
-  await renderWithText();
-  await pressButton('Send');
+describe('while a reply is pending', () => {
+  beforeEach(async () => {
+    chatTutor.mockImplementation(() => new Promise(() => {}));
+    await renderWithText();
+    await pressButton('Send');
+  });
 
-  await userEvent.paste(getInput(), 'And then?');
+  it('shows that the tutor is typing', () => {
+    expect(screen.getByLabelText('The tutor is typing')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText('The tutor is typing')).toBeOnTheScreen();
-  expect(getSendButton()).toBeDisabled();
+  it('blocks a second message', async () => {
+    await userEvent.paste(getInput(), 'And then?');
+
+    expect(getSendButton()).toBeDisabled();
+  });
 });
 
 it('types a starter question without sending it', async () => {
@@ -155,6 +164,36 @@ it('shows the earlier messages of a long thread on request', async () => {
   await pressButton('Show earlier messages');
 
   expect(screen.getByText('Question 0')).toBeOnTheScreen();
+});
+
+describe('when the keyboard or a notice resizes the list', () => {
+  const { scrollTo } = ScrollView.prototype;
+
+  async function fireListEvent(eventName) {
+    await fireEventAsync(screen.getByLabelText('Conversation'), eventName);
+    await advanceTime(100);
+  }
+
+  beforeEach(async () => {
+    await renderWithText();
+    await pressButton('Send');
+    await screen.findByText('Make a plan.');
+    scrollTo.mockClear();
+  });
+
+  it('keeps the reply in view', async () => {
+    await fireListEvent('layout');
+
+    expect(scrollTo).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the position that the user has scrolled to', async () => {
+    await fireListEvent('scrollBeginDrag');
+
+    await fireListEvent('layout');
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
 });
 
 it('reports a reply without the question', async () => {

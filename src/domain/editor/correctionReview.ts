@@ -29,12 +29,12 @@ export interface ReviewedChange {
 }
 
 /** Keeps the corrections anchored, and closes those that `change` edits or fixes. */
-export function followChange(review: CorrectionReview, change: TextChange): CorrectionReview {
+export function remapReview(review: CorrectionReview, change: TextChange): CorrectionReview {
   const openCorrections: Correction[] = [];
   const resolutions: Resolution[] = [];
 
   for (const previousResolution of review.resolutions) {
-    const resolution = followResolution(previousResolution, change);
+    const resolution = remapResolution(previousResolution, change);
     if (!resolution) continue;
     if (isReverted(resolution, change.text)) openCorrections.push(reopenCorrection(resolution));
     else resolutions.push(resolution);
@@ -44,7 +44,7 @@ export function followChange(review: CorrectionReview, change: TextChange): Corr
     const correction = shiftRange(previousCorrection, change);
     const resolution = correction
       ? findCompletedFix(correction, change.text)
-      : followResolution(createResolution(previousCorrection, { isManual: true }), change);
+      : remapResolution(createResolution(previousCorrection, { isManual: true }), change);
     if (resolution) resolutions.push(resolution);
     else if (correction) openCorrections.push(correction);
   }
@@ -60,7 +60,7 @@ export function acceptCorrection(
   const { startIndex, endIndex } =
     correction.fix === '' ? includeAdjacentSpace(correction, body) : correction;
   const change = replaceRange(body, { startIndex, endIndex }, correction.fix);
-  const { openCorrections, resolutions } = followChange(
+  const { openCorrections, resolutions } = remapReview(
     removeCorrection(review, correction),
     change,
   );
@@ -89,7 +89,7 @@ export function undoResolution(
 ): ReviewedChange {
   const change = replaceRange(body, resolution, resolution.replacedText);
   const otherResolutions = review.resolutions.filter((other) => other !== resolution);
-  const { openCorrections, resolutions } = followChange(
+  const { openCorrections, resolutions } = remapReview(
     { ...review, resolutions: otherResolutions },
     change,
   );
@@ -114,7 +114,7 @@ function createResolution(correction: Correction, overrides: Partial<Resolution>
   };
 }
 
-function followResolution(resolution: Resolution, change: TextChange): Resolution | undefined {
+function remapResolution(resolution: Resolution, change: TextChange): Resolution | undefined {
   const resized = resolution.isManual ? resizeRange(resolution, change) : undefined;
   if (!resized) return shiftRange(resolution, change);
   const growth = resized.endIndex - resized.startIndex - resized.replacedText.length;

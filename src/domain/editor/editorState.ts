@@ -4,7 +4,7 @@ import { MAX_DRAFT_LENGTH, MAX_PROMPT_LENGTH, MAX_TITLE_LENGTH } from '../limits
 import type { Diagnostic } from '../lint/diagnostic';
 import { shiftRange } from './anchoring';
 import {
-  followChange,
+  remapReview,
   type CorrectionReview,
   type Resolution,
   type ReviewedChange,
@@ -71,7 +71,7 @@ export function editBody(state: EditorState, body: string): EditorState {
 }
 
 export function applyChange(state: EditorState, change: TextChange): EditorState {
-  return applyReviewedChange(state, { change, review: followChange(getReview(state), change) });
+  return applyReviewedChange(state, { change, review: remapReview(getReview(state), change) });
 }
 
 export function applyReviewedChange(

@@ -54,26 +54,26 @@ function startDraft(body) {
 }
 
 /** Replaces `original` with each of `steps` in turn, as successive keystrokes would. */
-function typeOver(state, original, steps) {
+function typeReplacement(state, original, steps) {
   return steps.reduce(
     (nextState, step) => editBody(nextState, state.draft.body.replace(original, step)),
     state,
   );
 }
 
-const acceptFirst = (state) => acceptMark(state, listMarks(state)[0]);
+const acceptFirstMark = (state) => acceptMark(state, listMarks(state)[0]);
 const listMarkedTexts = (state) =>
   listMarks(state).map(({ startIndex, endIndex }) => state.draft.body.slice(startIndex, endIndex));
 
 describe('accepting a correction', () => {
   it('writes the fix', () => {
-    expect(acceptFirst(startRevision()).draft.body).toBe(
+    expect(acceptFirstMark(startRevision()).draft.body).toBe(
       'The price is very high, so government must act.',
     );
   });
 
   it('selects the next correction', () => {
-    expect(findSelectedMark(acceptFirst(startRevision())).original).toBe('very');
+    expect(findSelectedMark(acceptFirstMark(startRevision())).original).toBe('very');
   });
 
   it.each([
@@ -81,11 +81,11 @@ describe('accepting a correction', () => {
     ['It is good very.', 'It is good.'],
     ['very good', 'good'],
   ])('removes a word from "%s" together with one space', (body, expected) => {
-    expect(acceptFirst(startRevision({ very: '' }, body)).draft.body).toBe(expected);
+    expect(acceptFirstMark(startRevision({ very: '' }, body)).draft.body).toBe(expected);
   });
 
   it('keeps the space after a removed comma', () => {
-    expect(acceptFirst(startRevision({ ',': '' }, 'I think, that is true.')).draft.body).toBe(
+    expect(acceptFirstMark(startRevision({ ',': '' }, 'I think, that is true.')).draft.body).toBe(
       'I think that is true.',
     );
   });
@@ -93,20 +93,20 @@ describe('accepting a correction', () => {
 
 describe('fixing a correction by hand', () => {
   it('closes it when its text is retyped', () => {
-    expect(listMarkedTexts(typeOver(startRevision(), 'are', ['i', 'is']))).toEqual([
+    expect(listMarkedTexts(typeReplacement(startRevision(), 'are', ['i', 'is']))).toEqual([
       'very',
       'government',
     ]);
   });
 
   it('closes it when the missing word is typed beside it', () => {
-    const state = typeOver(startRevision(), 'so ', ['so t', 'so th', 'so the', 'so the ']);
+    const state = typeReplacement(startRevision(), 'so ', ['so t', 'so th', 'so the', 'so the ']);
 
     expect(listMarkedTexts(state)).toEqual(['are', 'very']);
   });
 
   it('keeps it when another word is typed beside it', () => {
-    const state = typeOver(startRevision(), 'price ', [
+    const state = typeReplacement(startRevision(), 'price ', [
       'price a',
       'price al',
       'price all',
@@ -117,14 +117,13 @@ describe('fixing a correction by hand', () => {
   });
 
   it('hides it when its word is extended', () => {
-    expect(listMarkedTexts(typeOver(startRevision(), 'government', ['governments']))).toEqual([
-      'are',
-      'very',
-    ]);
+    expect(
+      listMarkedTexts(typeReplacement(startRevision(), 'government', ['governments'])),
+    ).toEqual(['are', 'very']);
   });
 
   it('reopens it when the mistake is typed back', () => {
-    expect(listMarkedTexts(typeOver(startRevision(), 'are', ['ar', 'are']))).toEqual([
+    expect(listMarkedTexts(typeReplacement(startRevision(), 'are', ['ar', 'are']))).toEqual([
       'are',
       'very',
       'government',
@@ -134,7 +133,7 @@ describe('fixing a correction by hand', () => {
 
 describe('undo', () => {
   it('keeps text typed elsewhere since the correction was accepted', () => {
-    const state = typeOver(acceptFirst(startRevision()), 'The', ['Today the']);
+    const state = typeReplacement(acceptFirstMark(startRevision()), 'The', ['Today the']);
 
     expect(undoLastResolution(state).draft.body).toBe(
       'Today the price are very high, so government must act.',
@@ -150,13 +149,13 @@ describe('undo', () => {
   });
 
   it('reverts every keystroke of a manual fix', () => {
-    const state = typeOver(startRevision(), 'are', ['ar', 'a', '', 'w', 'wa', 'was']);
+    const state = typeReplacement(startRevision(), 'are', ['ar', 'a', '', 'w', 'wa', 'was']);
 
     expect(undoLastResolution(state).draft.body).toBe(BODY);
   });
 
   it('never deletes a long passage written over a correction', () => {
-    const state = typeOver(startRevision(), 'are', [
+    const state = typeReplacement(startRevision(), 'are', [
       'o',
       'of a monthly ticket in most large cities is',
     ]);
@@ -170,9 +169,9 @@ describe('undo', () => {
     const stepArbitrary = fc.tuple(fc.constantFrom(acceptMark, dismissMark), fc.nat());
     fc.assert(
       fc.property(fc.array(stepArbitrary, { maxLength: 3 }), (steps) => {
-        const resolvedState = steps.reduce((state, [resolveMark, position]) => {
+        const resolvedState = steps.reduce((state, [resolveMark, markIndex]) => {
           const marks = listMarks(state);
-          return resolveMark(state, marks[position % marks.length]);
+          return resolveMark(state, marks[markIndex % marks.length]);
         }, startRevision());
 
         const state = steps.reduce(undoLastResolution, resolvedState);
@@ -191,7 +190,7 @@ it('keeps every open correction on its original text through any edits, accepts 
   const stepArbitrary = fc.oneof(
     editArbitrary.map((edit) => (state) => editBody(state, applyEdit(state.draft.body, edit))),
     fc.constantFrom(undoLastResolution, (state) =>
-      listMarks(state).length > 0 ? acceptFirst(state) : state,
+      listMarks(state).length > 0 ? acceptFirstMark(state) : state,
     ),
   );
   fc.assert(

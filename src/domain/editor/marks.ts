@@ -38,6 +38,13 @@ export function listMarksOfKind(state: EditorState, kind: Mark['kind']): Mark[] 
   return listMarks(state).filter((mark) => mark.kind === kind);
 }
 
+/** Counts the corrections, or the hints when no correction is open. */
+export function summariseMarks(state: EditorState): { kind?: Mark['kind']; markCount: number } {
+  const marks = listMarks(state);
+  const kind = marks[0]?.kind;
+  return { kind, markCount: marks.filter((mark) => mark.kind === kind).length };
+}
+
 /** The marks nearest to `focusIndex`. */
 export function listHighlightedMarks(state: EditorState): Mark[] {
   return sortBy(listMarks(state), (mark) => Math.abs(mark.startIndex - state.focusIndex)).slice(

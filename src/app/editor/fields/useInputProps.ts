@@ -9,6 +9,8 @@ export function useInputProps(): TextInputProps {
     ...useInputColors(),
     multiline: true,
     scrollEnabled: false,
+    // Otherwise iOS treats a scroll that starts on the field as a press, and opens the keyboard.
+    rejectResponderTermination: false,
     textAlignVertical: 'top',
     // Android's default strategy rebalances a paragraph's earlier lines on each keystroke.
     textBreakStrategy: 'simple',

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ChipButton } from '../../../components/ui/Chip';
-import { listMarks, listMarksOfKind, selectMark } from '../../../domain/editor/marks';
+import { listMarks, selectMark, summariseMarks } from '../../../domain/editor/marks';
 import { formatCount } from '../../../domain/formatCount';
 import { useEditorSession, useEditorState } from '../EditorContext';
 
 /** Opens the corrections, or the hints when no correction is left. */
 export function MarksButton({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const { updateState } = useEditorSession();
-  const kind = useEditorState((state) => listMarks(state)[0]?.kind);
-  const markCount = useEditorState((state) => (kind ? listMarksOfKind(state, kind).length : 0));
+  const { kind, markCount } = useEditorState(useShallow(summariseMarks));
   if (!kind) return null;
 
   const label = formatCount(markCount, kind);

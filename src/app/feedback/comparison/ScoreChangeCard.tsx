@@ -53,10 +53,9 @@ export function ScoreChangeCard({ earlier, later }: ScoreChangeCardProps): React
             <Text variant="label" style={styles.name}>
               {name}
             </Text>
-            <Text
-              variant="caption"
-              color="textSecondary"
-            >{`${earlierScore} to ${laterScore}`}</Text>
+            <Text variant="caption" color="textSecondary" style={styles.scores}>
+              {`${earlierScore} to ${laterScore}`}
+            </Text>
           </View>
           <ChangeChip change={laterScore - earlierScore} gainTone="primary" />
         </View>
@@ -111,5 +110,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   criterion: { flex: 1, justifyContent: 'space-between' },
   name: { flexShrink: 1, fontSize: 14, lineHeight: 19 },
+  scores: { flexShrink: 0 },
   change: { minWidth: 46 },
 });
