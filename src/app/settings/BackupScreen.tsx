@@ -51,7 +51,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       >
         <ErrorNotice error={importAction.error} />
         {importSummary && (
-          <Notice tone="primary" icon="check" message={describeImport(importSummary)} />
+          <Notice tone="info" icon="check" message={describeImport(importSummary)} />
         )}
         <Button
           label="Import a backup"
@@ -88,6 +88,7 @@ function BackupCard({ icon, title, message, children }: BackupCardProps): ReactE
 }
 
 function describeImport({ essayCount, changedEssayCount }: ImportSummary): string {
+  if (changedEssayCount === 0) return 'Backup restored: it had no new essays.';
   const addedText = `Backup restored: ${formatCount(changedEssayCount, 'essay')} added`;
   const existingCount = essayCount - changedEssayCount;
   return existingCount > 0 ? `${addedText}, ${existingCount} already here.` : `${addedText}.`;
