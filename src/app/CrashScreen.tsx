@@ -7,7 +7,7 @@ import { Screen } from '../components/ui/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <Screen header={<Header />}>
+    <Screen header={<Header title="Greenpen" />}>
       <EmptyState
         icon="alert-triangle"
         tone="warning"

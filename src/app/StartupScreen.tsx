@@ -25,7 +25,7 @@ interface StartupScreenProps {
 
 export function StartupScreen({ status }: StartupScreenProps): ReactElement {
   return (
-    <Screen header={<Header />}>
+    <Screen header={<Header title="Greenpen" />}>
       {status === 'loading' ? (
         <Skeleton />
       ) : (
