@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 
 import { verify } from 'jsonwebtoken';
 
-import { startJsonServer } from '../../../test/fakes/jsonServer';
+import { respondWithStatus, startStubServer } from '../../../test/fakes/stubServer';
 import { createHttpAppleTokenRevoker } from './httpAppleTokenRevoker';
 
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -14,16 +14,18 @@ const SETTINGS = {
   APPLE_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }),
 };
 
+const respondWithToken = respondWithStatus(200, { refresh_token: 'refresh-token' });
+
 let server;
 
 beforeEach(async () => {
-  server = await startJsonServer();
-  server.respond.mockReturnValue({ body: { refresh_token: 'refresh-token' } });
+  server = await startStubServer();
 });
 
 afterEach(() => server.close());
 
-function revokeTokens() {
+function revokeTokens(responders = [respondWithToken, respondWithStatus(200)]) {
+  server.responders.push(...responders);
   return createHttpAppleTokenRevoker(SETTINGS, server.origin).revokeTokens('apple-code');
 }
 
@@ -63,19 +65,19 @@ it("signs the client secret with the team's key", async () => {
 });
 
 it('rejects when Apple refuses the code', async () => {
-  server.respond.mockReturnValue({ status: 400, body: { error: 'invalid_grant' } });
+  const responders = [respondWithStatus(400, { error: 'invalid_grant' })];
 
-  await expect(revokeTokens()).rejects.toThrow(
+  await expect(revokeTokens(responders)).rejects.toThrow(
     'POST /auth/token failed with status 400: {"error":"invalid_grant"}',
   );
 });
 
 it('rejects when the revocation itself fails', async () => {
-  server.respond
-    .mockReturnValueOnce({ body: { refresh_token: 'refresh-token' } })
-    .mockReturnValueOnce({ status: 503 });
+  const responders = [respondWithToken, respondWithStatus(503)];
 
-  await expect(revokeTokens()).rejects.toThrow('POST /auth/revoke failed with status 503');
+  await expect(revokeTokens(responders)).rejects.toThrow(
+    'POST /auth/revoke failed with status 503',
+  );
 });
 
 it('names a missing setting', () => {

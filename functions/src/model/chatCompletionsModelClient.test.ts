@@ -5,12 +5,7 @@ import {
   CANNED_DEFINITION,
   CANNED_PROMPT,
 } from '../../../test/fakes/cannedOutputs';
-import {
-  respondWithMessage,
-  respondWithOutput,
-  respondWithStatus,
-  startChatCompletionsServer,
-} from '../../../test/fakes/chatCompletionsServer';
+import { respondWithStatus, startStubServer } from '../../../test/fakes/stubServer';
 import { TRANSPORT_ESSAY } from '../../../test/fixtures/essays';
 import { createFeedback } from '../analysis/createFeedback';
 import { createChatCompletionsModelClient } from './chatCompletionsModelClient';
@@ -21,14 +16,27 @@ const respondWithAssessment = respondWithOutput(CANNED_ASSESSMENT);
 let server;
 
 beforeEach(async () => {
-  server = await startChatCompletionsServer();
+  server = await startStubServer();
 });
 
 afterEach(() => server.close());
 
+function respondWithMessage(fields, finishReason = 'stop') {
+  const message = { role: 'assistant', content: null, refusal: null, ...fields };
+  return respondWithStatus(200, { choices: [{ index: 0, finish_reason: finishReason, message }] });
+}
+
+function respondWithOutput(output) {
+  return respondWithMessage({ content: JSON.stringify(output) });
+}
+
+function getRequestBody() {
+  return JSON.parse(server.requests[0].body);
+}
+
 function createClient(settings = {}) {
   return createChatCompletionsModelClient({
-    MODEL_BASE_URL: server.baseUrl,
+    MODEL_BASE_URL: `${server.origin}/v1`,
     MODEL_API_KEY: 'test-key',
     MODEL_NAME: 'test-model',
     ...settings,
@@ -52,26 +60,28 @@ describe('a successful call', () => {
     expect(await getFeedback([respondWithMessage({ content })])).toMatchObject({ overall: 72 });
   });
 
-  it('sends the key, the model name and a strict JSON schema', async () => {
+  it('sends the key to the configured URL', async () => {
     await getFeedback([respondWithAssessment]);
 
     expect(server.requests).toMatchObject([
-      {
-        url: '/v1/chat/completions',
-        headers: { authorization: 'Bearer test-key' },
-        body: {
-          model: 'test-model',
-          max_completion_tokens: 8000,
-          response_format: { type: 'json_schema', json_schema: { strict: true } },
-        },
-      },
+      { url: '/v1/chat/completions', headers: { authorization: 'Bearer test-key' } },
     ]);
+  });
+
+  it('requests strict JSON from the configured model', async () => {
+    await getFeedback([respondWithAssessment]);
+
+    expect(getRequestBody()).toMatchObject({
+      model: 'test-model',
+      max_completion_tokens: 8000,
+      response_format: { type: 'json_schema', json_schema: { strict: true } },
+    });
   });
 
   it('sends the essay as a JSON field of the user message', async () => {
     await getFeedback([respondWithAssessment]);
 
-    const userMessage = server.requests[0].body.messages.find(({ role }) => role === 'user');
+    const userMessage = getRequestBody().messages.find(({ role }) => role === 'user');
     expect(JSON.parse(userMessage.content).essay).toBe(TRANSPORT_ESSAY);
   });
 
@@ -174,7 +184,7 @@ describe('settings', () => {
 
     await getFeedback([respondWithAssessment], { settings });
 
-    expect(server.requests[0].body.max_tokens).toBe(8000);
+    expect(getRequestBody().max_tokens).toBe(8000);
   });
 
   it('rejects an unknown token limit field', () => {

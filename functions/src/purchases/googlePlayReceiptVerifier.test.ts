@@ -1,18 +1,18 @@
 import { auth } from '@googleapis/androidpublisher';
 
-import { startJsonServer } from '../../../test/fakes/jsonServer';
+import { respondWithStatus, startStubServer } from '../../../test/fakes/stubServer';
 import { createGooglePlayReceiptVerifier } from './googlePlayReceiptVerifier';
 
 let server;
 
 beforeEach(async () => {
-  server = await startJsonServer();
+  server = await startStubServer();
 });
 
 afterEach(() => server.close());
 
-function verifyWithResponse(response, token = 'token-1') {
-  server.respond.mockReturnValue(response);
+function verifyWithResponse({ status = 200, body }, token = 'token-1') {
+  server.responders.push(respondWithStatus(status, body));
   const authClient = new auth.OAuth2();
   authClient.setCredentials({ access_token: 'access-token' });
   const verifier = createGooglePlayReceiptVerifier(

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 
 import { LOOPBACK_HOST } from '../../dev/addresses';
 
@@ -13,35 +13,18 @@ export function respondWithStatus(status: number, body = {}, headers = {}): Resp
   };
 }
 
-export function respondWithMessage(message: object, finishReason = 'stop'): Responder {
-  return respondWithStatus(200, {
-    object: 'chat.completion',
-    choices: [
-      {
-        index: 0,
-        finish_reason: finishReason,
-        message: { role: 'assistant', content: null, refusal: null, ...message },
-      },
-    ],
-  });
-}
-
-export function respondWithOutput(output: object): Responder {
-  return respondWithMessage({ content: JSON.stringify(output) });
-}
-
-/** A local model server. Request number `n` is recorded and answered by `responders[n]`. */
-export async function startChatCompletionsServer() {
+/** A local HTTP server. Request number `n` is recorded and answered by `responders[n]`. */
+export async function startStubServer() {
   const requests = [];
   const responders: Responder[] = [];
   const server = createServer(async (request, response) => {
-    requests.push({ url: request.url, headers: request.headers, body: await json(request) });
+    requests.push({ url: request.url, headers: request.headers, body: await text(request) });
     responders[requests.length - 1](response);
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   return {
-    baseUrl: `http://${LOOPBACK_HOST}:${server.address().port}/v1`,
+    origin: `http://${LOOPBACK_HOST}:${server.address().port}`,
     requests,
     responders,
     async close() {
