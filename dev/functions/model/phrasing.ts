@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate';
 
 const MAX_QUOTE_LENGTH = 110;
-const LEAD_IN_LENGTH = 25;
+const PREFIX_LENGTH = 25;
 const MAX_LISTED_QUOTES = 3;
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
@@ -17,8 +17,8 @@ export function quoteList(texts: string[]): string {
 }
 
 /** Quotes the part of a long `text` that contains `phrase`, which is in lower case. */
-export function quoteAround(text: string, phrase: string): string {
+export function quoteExcerpt(text: string, phrase: string): string {
   const phraseIndex = text.toLowerCase().indexOf(phrase);
   if (text.length <= MAX_QUOTE_LENGTH || phraseIndex < MAX_QUOTE_LENGTH / 2) return quoteText(text);
-  return quoteText(`…${text.slice(text.lastIndexOf(' ', phraseIndex - LEAD_IN_LENGTH) + 1)}`);
+  return quoteText(`…${text.slice(text.lastIndexOf(' ', phraseIndex - PREFIX_LENGTH) + 1)}`);
 }

@@ -7,7 +7,7 @@ import zip from 'lodash/zip';
 import type { Assessment, AssessmentRequest } from '../../../../functions/src/model/modelClient';
 import { EXAM_FORMATS } from '../../../../src/domain/examModes';
 import type { Skill } from '../../../../src/domain/skills';
-import { findFatalFlaw, type FatalFlaw } from './findFatalFlaw';
+import { findScoreCap, type ScoreCap } from './findScoreCap';
 import { detectGenre } from './genre';
 import { parseEssay, type ParsedEssay } from './parseEssay';
 import type { Review } from './reviews/review';
@@ -17,7 +17,7 @@ import { reviewStructure } from './reviews/reviewStructure';
 import { reviewStyle } from './reviews/reviewStyle';
 import { reviewVocabulary } from './reviews/reviewVocabulary';
 import { scoreSkill } from './scoreSkill';
-import { STRETCH_SUGGESTIONS } from './stretchSuggestions';
+import { GENRE_SUGGESTIONS } from './genreSuggestions';
 
 interface ScoredReview extends Review {
   score: number;
@@ -47,8 +47,10 @@ export async function assessEssay(request: AssessmentRequest): Promise<Assessmen
     grammar: scoreReview('grammar', reviewGrammar(essay), essay),
     style: scoreReview('style', reviewStyle(essay), essay),
   };
-  const flaw = findFatalFlaw(essay);
-  return flaw ? buildFlawedAssessment(essay, reviews, flaw) : buildAssessment(essay, reviews);
+  const scoreCap = findScoreCap(essay);
+  return scoreCap
+    ? buildCappedAssessment(essay, reviews, scoreCap)
+    : buildAssessment(essay, reviews);
 }
 
 function scoreReview(skill: Skill, review: Review, essay: ParsedEssay): ScoredReview {
@@ -62,50 +64,50 @@ function scoreReview(skill: Skill, review: Review, essay: ParsedEssay): ScoredRe
 }
 
 function buildAssessment(essay: ParsedEssay, reviews: Record<Skill, ScoredReview>): Assessment {
-  const bestFirst = orderBy(Object.values(reviews), 'score', 'desc');
-  const costliestFirst = orderBy(Object.values(reviews), 'lostPoints', 'desc');
-  const weaknesses = interleaveTexts(costliestFirst, 'weakness').slice(0, MAX_LIST_ITEMS);
+  const reviewsByScore = orderBy(Object.values(reviews), 'score', 'desc');
+  const reviewsByLostPoints = orderBy(Object.values(reviews), 'lostPoints', 'desc');
+  const weaknesses = interleaveTexts(reviewsByLostPoints, 'weakness').slice(0, MAX_LIST_ITEMS);
   return {
     criteria: mapValues(reviews, (review) => ({
       score: review.score,
-      comment: writeComment(review),
+      comment: formatComment(review),
     })),
-    strengths: interleaveTexts(bestFirst, 'strength').slice(0, MAX_LIST_ITEMS),
+    strengths: interleaveTexts(reviewsByScore, 'strength').slice(0, MAX_LIST_ITEMS),
     weaknesses: weaknesses.length > 0 ? weaknesses : [NO_WEAKNESS_FOUND],
     suggestions: [
-      ...interleaveTexts(costliestFirst, 'suggestion'),
-      ...STRETCH_SUGGESTIONS[detectGenre(essay)],
+      ...interleaveTexts(reviewsByLostPoints, 'suggestion'),
+      ...GENRE_SUGGESTIONS[detectGenre(essay)],
     ].slice(0, MAX_LIST_ITEMS),
     corrections: essay.corrections,
   };
 }
 
-function writeComment({ score, evidence, observations }: ScoredReview): string {
+function formatComment({ score, evidence, observations }: ScoredReview): string {
   const verdict = VERDICTS.find(({ minScore }) => score >= minScore);
   const penalisedObservation = observations.find(({ penalty, weakness }) => penalty && weakness);
   return compact([verdict?.text, evidence, penalisedObservation?.weakness]).join(' ');
 }
 
-function buildFlawedAssessment(
+function buildCappedAssessment(
   essay: ParsedEssay,
   reviews: Record<Skill, ScoredReview>,
-  flaw: FatalFlaw,
+  scoreCap: ScoreCap,
 ): Assessment {
   return {
     criteria: {
       ...mapValues(reviews, ({ score }) => ({
-        score: Math.min(score, flaw.maxLanguageScore),
-        comment: flaw.languageComment,
+        score: Math.min(score, scoreCap.maxLanguageScore),
+        comment: scoreCap.languageComment,
       })),
       content: {
-        score: Math.min(reviews.content.score, flaw.maxContentScore),
-        comment: flaw.weakness,
+        score: Math.min(reviews.content.score, scoreCap.maxContentScore),
+        comment: scoreCap.weakness,
       },
     },
     strengths: [],
-    weaknesses: [flaw.weakness],
-    suggestions: [flaw.suggestion],
-    corrections: flaw.isUnreadable ? [] : essay.corrections,
+    weaknesses: [scoreCap.weakness],
+    suggestions: [scoreCap.suggestion],
+    corrections: scoreCap.isUnreadable ? [] : essay.corrections,
   };
 }
 

@@ -64,13 +64,13 @@ export function measureRelevance(essay: ParsedEssay): Relevance {
     missingKeywords: missingKeywords.map((word) => word.text),
     verdict:
       keywords.length >= MIN_KEYWORDS && hasSetSubject(essay)
-        ? judgeRelevance(coverage, density)
+        ? classifyRelevance(coverage, density)
         : 'accepted',
   };
 }
 
 /** `coverage` is the share of key words used; `density` is the share of the essay that they make up. */
-function judgeRelevance(coverage: number, density: number): Relevance['verdict'] {
+function classifyRelevance(coverage: number, density: number): Relevance['verdict'] {
   if (coverage < OFF_TOPIC_LIMITS.coverage && density < OFF_TOPIC_LIMITS.density)
     return 'off-topic';
   if (coverage < DOUBTFUL_LIMITS.coverage && density < DOUBTFUL_LIMITS.density) return 'doubtful';

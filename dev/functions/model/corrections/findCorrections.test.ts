@@ -67,6 +67,19 @@ it('reads curly apostrophes and non-breaking spaces like plain ones', async () =
   ]);
 });
 
+it('reads a CRLF blank line as a paragraph break', async () => {
+  const body =
+    'My plans\r\n\r\nwhen I am older, I will study law at a good university in the city.';
+
+  expect(await correctText(body)).toMatchObject([{ original: 'when', fix: 'When' }]);
+});
+
+it('reports a lower-case name with a curly apostrophe as capitalisation', async () => {
+  expect(await correctText('I like churchill’s idea.')).toMatchObject([
+    { category: 'capitalisation' },
+  ]);
+});
+
 it('explains a missing double letter', async () => {
   expect(await correctText('It is only the begining.')).toMatchObject([
     { explanation: '“beginning” has a double “n”.' },

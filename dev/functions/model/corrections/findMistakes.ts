@@ -19,13 +19,18 @@ const PATTERN_RULES = [...VERB_RULES, ...AGREEMENT_RULES, ...NOUN_RULES, ...PHRA
 
 /** Where findings overlap, a pattern rule wins over harper.js, and harper.js over the dictionary. */
 export async function findMistakes(body: string, promptText?: string): Promise<Finding[]> {
-  // Each replacement is one character long, so indexes into `plainText` are indexes into `body`.
-  const plainText = body.replace(/[‘’ʼ´`]/g, "'").replace(/[^\S\n]/g, ' ');
-  const diagnostics = lintText(body, loadDictionary(), { promptText });
+  // Each replacement keeps its length, so indexes into `plainText` are indexes into `body`.
+  const plainText = body
+    .replace(/[‘’ʼ´`]/g, "'")
+    .replaceAll('\r\n\r\n', '  \n\n')
+    .replace(/[^\S\n]/g, ' ');
+  const diagnostics = lintText(plainText, loadDictionary(), { promptText });
   const candidates = [
     ...splitSentences(plainText).flatMap((sentence) => applyPatternRules(plainText, sentence)),
     ...(await applyHarperRules(plainText)),
-    ...diagnostics.flatMap((diagnostic) => convertDiagnostic(body, diagnostic, loadDictionary())),
+    ...diagnostics.flatMap((diagnostic) =>
+      convertDiagnostic(plainText, diagnostic, loadDictionary()),
+    ),
   ].filter(({ startIndex, endIndex }) => endIndex - startIndex <= MAX_FINDING_LENGTH);
 
   const findings: Finding[] = [];

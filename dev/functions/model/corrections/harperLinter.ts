@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Lint, Linter } from 'harper.js';
 import once from 'lodash/once';
 
@@ -11,10 +13,12 @@ interface HarperLint extends TextRange {
 
 /** harper.js is an ES module, so the CommonJS functions bundle can load it only with `import()`. */
 const loadLinter = once(async (): Promise<Linter> => {
-  const { LocalLinter } = await import('harper.js');
-  // The binaries that are read from disk fail to load when the project's path contains a space.
-  const { slimBinaryInlined } = await import('harper.js/slimBinaryInlined');
-  const linter = new LocalLinter({ binary: slimBinaryInlined });
+  const { createBinaryModuleFromUrl, LocalLinter } = await import('harper.js');
+  const { slimBinary } = await import('harper.js/slimBinary');
+  // harper.js cannot read its own binary when the project's path contains a space.
+  const blob = new Blob([await readFile(new URL(slimBinary.url))], { type: 'application/wasm' });
+  const binary = createBinaryModuleFromUrl(URL.createObjectURL(blob), 'slim');
+  const linter = new LocalLinter({ binary });
   // SpellCheck accepts one dialect only; spelling comes from the app's own dictionary.
   await linter.setLintConfig({ SpellCheck: false });
   return linter;

@@ -26,6 +26,11 @@ const QUOTE_PATTERN = /["“]([^"“”]*)["”]/g;
 const UNQUOTED_CHANGE_PATTERN = /\bshould\W+(.+?)\W+be\W+(.+?)\W*$/i;
 const WRITING_REQUEST_PATTERN =
   /(?:^|\b(?:you|please) )(?:re-?write|write|draft|rephrase)\b(?<!do you write)|\b(?:model|sample) (?:answer|essay)\b/i;
+const MISTAKES_PATTERN = /\b(mistakes?|errors?|wrong|corrections?)\b/i;
+const NEXT_STEPS_PATTERN =
+  /\b(improve|better|higher|raise|fix|next|first|work on|practi[sc]e|weak\w*|advice)\b/i;
+const STRENGTHS_PATTERN = /\b(strengths?|strongest|well|best)\b/i;
+const SCORE_PATTERN = /\b(scores?|band|mark|grade|level|good)\b/i;
 
 export async function answerTutorMessage({ message, essay }: TutorRequest): Promise<TutorAnswer> {
   const reply =
@@ -34,7 +39,7 @@ export async function answerTutorMessage({ message, essay }: TutorRequest): Prom
     declineWritingRequest(message, essay) ??
     answerAboutWords(message) ??
     (essay && answerAboutCriterion(message, essay)) ??
-    teachLesson(message, essay) ??
+    answerWithLesson(message, essay) ??
     (essay && answerAboutFeedback(message, essay)) ??
     answerWithoutTopic(message, essay);
   return { reply };
@@ -60,7 +65,8 @@ function declineWritingRequest(message: string, essay?: TutorEssay): string | un
     return `I won’t write any part of your application, because colleges want to hear your own voice.\n\n${formatLesson(PERSONAL_STATEMENT_LESSON)}`;
   }
   const help =
-    teachLesson(message, essay) ?? (essay ? listNextSteps(essay.feedback) : suggestQuestions());
+    answerWithLesson(message, essay) ??
+    (essay ? listNextSteps(essay.feedback) : suggestQuestions());
   return `I can’t write it for you, but I can help you to do it yourself.\n\n${help}`;
 }
 
@@ -76,7 +82,7 @@ function answerAboutCriterion(message: string, { feedback }: TutorEssay): string
   return namedCriterion && explainCriterion(namedCriterion);
 }
 
-function teachLesson(message: string, essay?: TutorEssay): string | undefined {
+function answerWithLesson(message: string, essay?: TutorEssay): string | undefined {
   const lesson = LESSONS.find(({ pattern }) => pattern.test(message));
   if (!lesson || !essay) return lesson && formatLesson(lesson);
   if (lesson === LANGUAGE_LESSONS.other) return listCommonMistakes(essay.feedback);
@@ -84,16 +90,10 @@ function teachLesson(message: string, essay?: TutorEssay): string | undefined {
 }
 
 function answerAboutFeedback(message: string, essay: TutorEssay): string | undefined {
-  if (/\b(mistakes?|errors?|wrong|corrections?)\b/i.test(message))
-    return listCommonMistakes(essay.feedback);
-  if (
-    /\b(improve|better|higher|raise|fix|next|first|work on|practi[sc]e|weak\w*|advice)\b/i.test(
-      message,
-    )
-  )
-    return listNextSteps(essay.feedback);
-  if (/\b(strengths?|strongest|well|best)\b/i.test(message)) return listStrengths(essay.feedback);
-  if (/\b(scores?|band|mark|grade|level|good)\b/i.test(message)) return explainOverallScore(essay);
+  if (MISTAKES_PATTERN.test(message)) return listCommonMistakes(essay.feedback);
+  if (NEXT_STEPS_PATTERN.test(message)) return listNextSteps(essay.feedback);
+  if (STRENGTHS_PATTERN.test(message)) return listStrengths(essay.feedback);
+  if (SCORE_PATTERN.test(message)) return explainOverallScore(essay);
   return undefined;
 }
 

@@ -11,7 +11,7 @@ import { formatCount } from '../../../../src/domain/formatCount';
 import { formatBand, listBandThresholds } from '../../../../src/domain/scoring/bands';
 import type { Skill } from '../../../../src/domain/skills';
 import { groupByCategory } from '../corrections/groupByCategory';
-import { quoteAround } from '../phrasing';
+import { quoteExcerpt } from '../phrasing';
 import { LANGUAGE_LESSONS } from './languageLessons';
 import { escapeMarkdown, formatBullets } from './markdown';
 
@@ -53,7 +53,7 @@ export function rankCriteria({ criteria }: Feedback): Criterion[] {
 export function explainCorrection(correction: ProposedCorrection): string {
   const { introduction, points } = LANGUAGE_LESSONS[correction.category];
   return [
-    `You wrote: ${escapeMarkdown(quoteAround(correction.sentence, correction.original.toLowerCase()))}`,
+    `You wrote: ${escapeMarkdown(quoteExcerpt(correction.sentence, correction.original.toLowerCase()))}`,
     formatChange(correction),
     escapeMarkdown(correction.explanation),
     introduction,

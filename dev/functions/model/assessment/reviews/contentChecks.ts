@@ -12,7 +12,7 @@ import { REQUIREMENT_PENALTY, type Observation } from './review';
 export interface ContentCheck {
   pattern: RegExp;
   /** Introduces a quote of the first sentence that matches `pattern`. */
-  praise: string;
+  strength: string;
   ifMissing: Observation;
 }
 
@@ -20,7 +20,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
   argument: [
     {
       pattern: OPINION_PHRASES,
-      praise: 'You give your own view',
+      strength: 'You give your own view',
       ifMissing: {
         suggestion:
           'Make your position easy to find. State it in one sentence at the end of your introduction.',
@@ -28,7 +28,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: EXAMPLE_PHRASES,
-      praise: 'You support a point with an example',
+      strength: 'You support a point with an example',
       ifMissing: {
         suggestion:
           'Give each main point a real example: a person, a place or an event. Introduce it with “For example”.',
@@ -36,7 +36,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: REASON_PHRASES,
-      praise: 'You explain your thinking',
+      strength: 'You explain your thinking',
       ifMissing: {
         suggestion:
           'After each main point, show why it is true, with “because” or “This means that”.',
@@ -44,7 +44,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: CONTRAST_PHRASES,
-      praise: 'You weigh one idea against another',
+      strength: 'You weigh one idea against another',
       ifMissing: {
         suggestion: 'Mention the other side and answer it: “Some people say… However, …”.',
       },
@@ -53,16 +53,16 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
   personal: [
     {
       pattern: REFLECTION_PHRASES,
-      praise: 'You share what it means to you',
+      strength: 'You share what it means to you',
       ifMissing: {
         suggestion:
           'Make sure your reader knows why this matters to you. What did you feel or learn?',
       },
     },
-    { pattern: REASON_PHRASES, praise: 'You explain your thinking', ifMissing: {} },
+    { pattern: REASON_PHRASES, strength: 'You explain your thinking', ifMissing: {} },
     {
       pattern: EXAMPLE_PHRASES,
-      praise: 'You give a specific example',
+      strength: 'You give a specific example',
       ifMissing: {
         suggestion:
           'Add one more small, real detail, so that your reader can picture what you describe.',
@@ -72,7 +72,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
   message: [
     {
       pattern: /\bi(?: am|'m) (?:writing|(?:very |so )?sorry)\b/g,
-      praise: 'You make your purpose clear',
+      strength: 'You make your purpose clear',
       ifMissing: {
         suggestion:
           'Say why you are writing in your first lines, for example with “I am writing to…”.',
@@ -80,7 +80,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: /\b(?:could (?:you|we)|would (?:you|it be)|please|grateful|thank you)\b/g,
-      praise: 'Your tone is polite',
+      strength: 'Your tone is polite',
       ifMissing: {
         suggestion: 'Make requests politely, with “Could you…?” or “I would be grateful if…”.',
       },
@@ -89,7 +89,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
   chartReport: [
     {
       pattern: /\b(?:overall|in general|in summary|to sum up|in conclusion|it is clear)\b/g,
-      praise: 'You give an overview',
+      strength: 'You give an overview',
       ifMissing: {
         weakness: 'An overview of the main trend is hard to find. Examiners look for one first.',
         suggestion:
@@ -99,7 +99,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     {
       // A number other than a year.
       pattern: /\b(?!(?:19|20)\d\d\b)\d+|\bper ?cent\b/g,
-      praise: 'You support your description with figures',
+      strength: 'You support your description with figures',
       ifMissing: {
         weakness: 'You give no figures from the chart, so your description has no evidence.',
         suggestion: 'Include the highest figure, the lowest figure and the biggest change.',
@@ -108,7 +108,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: COMPARISON_PHRASES,
-      praise: 'You compare the data',
+      strength: 'You compare the data',
       ifMissing: {
         suggestion: 'Compare the figures with “higher than”, “twice as many” or “whereas”.',
       },
@@ -117,7 +117,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
   lectureSummary: [
     {
       pattern: /\b(?:lecturer?|professor|speaker|listening)\b/g,
-      praise: 'You report the lecture',
+      strength: 'You report the lecture',
       ifMissing: {
         weakness: 'You do not mention the lecture, which is the main part of this task.',
         suggestion: 'Report each of the lecturer’s points: “The lecturer argues that…”.',
@@ -126,7 +126,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: /\b(?:reading|passage|article|author|text)\b/g,
-      praise: 'You refer to the reading',
+      strength: 'You refer to the reading',
       ifMissing: {
         weakness:
           'You do not mention the reading, so it is not clear what the lecturer disagrees with.',
@@ -140,7 +140,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     {
       pattern:
         /\b(?:evidence|statistics?|appeals?|rhetorical|anecdote|imagery|metaphor|tone|reasoning|contrast)\b/g,
-      praise: 'You name the writer’s methods',
+      strength: 'You name the writer’s methods',
       ifMissing: {
         weakness:
           'It is hard to find where you name the writer’s methods, such as evidence or appeals to feeling.',
@@ -151,7 +151,7 @@ export const CONTENT_CHECKS: Record<Genre, ContentCheck[]> = {
     },
     {
       pattern: /\b(?:readers?|audience)\b/g,
-      praise: 'You think about the effect on the reader',
+      strength: 'You think about the effect on the reader',
       ifMissing: {
         suggestion: 'After each quotation, say what it makes the reader think or feel.',
       },

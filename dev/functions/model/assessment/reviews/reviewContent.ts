@@ -1,5 +1,5 @@
 import { formatCount } from '../../../../../src/domain/formatCount';
-import { quoteAround, quoteList, quoteText } from '../../phrasing';
+import { quoteExcerpt, quoteList, quoteText } from '../../phrasing';
 import { detectGenre } from '../genre';
 import type { ParsedEssay } from '../parseEssay';
 import { findPhrases } from '../phrases';
@@ -8,7 +8,7 @@ import { CONTENT_CHECKS, type ContentCheck } from './contentChecks';
 import { REQUIREMENT_PENALTY, type Observation, type Review } from './review';
 
 const MAX_LENGTH_PENALTY = 30;
-const FAR_TOO_SHORT_SHARE = 0.8;
+const MIN_LENGTH_RATIO = 0.8;
 const MIN_DEVELOPED_WORDS = 200;
 
 export function reviewContent(essay: ParsedEssay): Review {
@@ -19,14 +19,14 @@ export function reviewContent(essay: ParsedEssay): Review {
       checkRelevance(relevance),
       checkLength(essay),
       ...CONTENT_CHECKS[detectGenre(essay)].map((check) => applyCheck(check, essay)),
-      remindOfNotes(essay),
+      checkNotes(essay),
     ],
   };
 }
 
 function describeRelevance(essay: ParsedEssay, { usedKeywords, verdict }: Relevance): string {
   const length = formatCount(essay.words.length, 'word');
-  if (essay.wordRange && essay.words.length < essay.wordRange.minWords * FAR_TOO_SHORT_SHARE) {
+  if (essay.wordRange && essay.words.length < essay.wordRange.minWords * MIN_LENGTH_RATIO) {
     return `With ${length} instead of ${essay.wordRange.minWords}, you have little room to develop your ideas.`;
   }
   if (verdict === 'accepted' && usedKeywords.length > 1) {
@@ -49,13 +49,13 @@ function checkRelevance({ verdict, missingKeywords }: Relevance): Observation {
 }
 
 function applyCheck(
-  { pattern, praise, ifMissing }: ContentCheck,
+  { pattern, strength, ifMissing }: ContentCheck,
   { sentences }: ParsedEssay,
 ): Observation {
   const sentence = sentences.find((candidate) => findPhrases([candidate], pattern).length > 0);
   if (!sentence) return ifMissing;
   const [phrase = ''] = findPhrases([sentence], pattern);
-  return { strength: `${praise}: ${quoteAround(sentence.text, phrase)}.` };
+  return { strength: `${strength}: ${quoteExcerpt(sentence.text, phrase)}.` };
 }
 
 /** The server adds the weakness for a missed word range, so this gives none. */
@@ -71,7 +71,7 @@ function checkLength({ words, wordRange }: ParsedEssay): Observation {
   };
 }
 
-function remindOfNotes({ sourceMaterial }: ParsedEssay): Observation {
+function checkNotes({ sourceMaterial }: ParsedEssay): Observation {
   if (sourceMaterial?.kind !== 'notes') return {};
   return {
     suggestion: `Check that you give two or three sentences to each of the ${sourceMaterial.points.length} points in the task. A missing point costs many marks.`,

@@ -4,7 +4,7 @@ import { CORRECTION_CATEGORY_LABELS } from '../../../../../src/domain/correction
 import { formatCount } from '../../../../../src/domain/formatCount';
 import { groupByCategory, type CorrectionGroup } from '../../corrections/groupByCategory';
 import type { EssayCorrection } from '../../corrections/findCorrections';
-import { quoteAround } from '../../phrasing';
+import { quoteExcerpt } from '../../phrasing';
 import { LANGUAGE_LESSONS } from '../../tutor/languageLessons';
 import type { ParsedEssay } from '../parseEssay';
 import { COMPLEX_STRUCTURES, findPhrases } from '../phrases';
@@ -15,7 +15,7 @@ const MAX_REPORTED_CATEGORIES = 2;
 const MAX_MODEL_SENTENCE_WORDS = 32;
 
 /** With more detected errors than this, any sentence is likely to hold an undetected one. */
-const MAX_ERROR_RATE_FOR_PRAISE = 0.02;
+const MAX_ERROR_RATE_FOR_STRENGTH = 0.02;
 const SUBORDINATOR_PATTERN = /\b(?:although|though|whereas|while|unless|which|who|where|if)\b/g;
 
 export function reviewGrammar(essay: ParsedEssay): Review {
@@ -58,9 +58,9 @@ function checkComplexity({ sentences, corrections, words }: ParsedEssay): Observ
     complexSentences.filter((sentence) => sentence.words.length <= MAX_MODEL_SENTENCE_WORDS),
     (sentence) => findPhrases([sentence], COMPLEX_STRUCTURES).length,
   );
-  if (!bestSentence || corrections.length > words.length * MAX_ERROR_RATE_FOR_PRAISE) return {};
+  if (!bestSentence || corrections.length > words.length * MAX_ERROR_RATE_FOR_STRENGTH) return {};
   const [subordinator = ''] = findPhrases([bestSentence], SUBORDINATOR_PATTERN);
   return {
-    strength: `You can build complex sentences: ${quoteAround(bestSentence.text, subordinator)}.`,
+    strength: `You can build complex sentences: ${quoteExcerpt(bestSentence.text, subordinator)}.`,
   };
 }

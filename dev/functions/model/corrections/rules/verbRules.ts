@@ -1,11 +1,11 @@
-import { findBaseForm, isUsually } from '../../lexicon/wordClasses';
+import { findBaseForm, hasDominantPartOfSpeech } from '../../lexicon/wordClasses';
 import type { PatternRule } from '../patternRule';
 
 export const VERB_RULES: PatternRule[] = [
   {
     // "Can" and "could" are absent because of "do all you can to help".
     pattern: /\b(must|should|shouldn't|cannot|can't|may) to(?= (\w+))/gi,
-    fix: (_, modal, verb) => (isUsually('verb', verb) ? modal : undefined),
+    fix: (_, modal, verb) => (hasDominantPartOfSpeech('verb', verb) ? modal : undefined),
     category: 'verb-form',
     explanation: 'After a modal verb such as “must” or “should”, use the verb without “to”.',
   },

@@ -5,8 +5,8 @@ import { isEnglishProse } from './isEnglishProse';
 import type { ParsedEssay } from './parseEssay';
 import { measureRelevance } from './relevance';
 
-/** A fault that makes the measured features meaningless, so it caps every score. */
-export interface FatalFlaw {
+/** Applies to a text whose measured features are meaningless, such as gibberish. */
+export interface ScoreCap {
   maxContentScore: number;
   maxLanguageScore: number;
   weakness: string;
@@ -20,11 +20,11 @@ export interface FatalFlaw {
 const MIN_ORIGINAL_SHARE = 0.55;
 const NGRAM_LENGTH = 4;
 
-export function findFatalFlaw(essay: ParsedEssay): FatalFlaw | undefined {
+export function findScoreCap(essay: ParsedEssay): ScoreCap | undefined {
   return findRepetition(essay) ?? findGibberish(essay) ?? findCopying(essay) ?? findOffTopic(essay);
 }
 
-function findGibberish({ body, words }: ParsedEssay): FatalFlaw | undefined {
+function findGibberish({ body, words }: ParsedEssay): ScoreCap | undefined {
   if (isEnglishProse(body, words)) return undefined;
   return {
     maxContentScore: 5,
@@ -36,11 +36,11 @@ function findGibberish({ body, words }: ParsedEssay): FatalFlaw | undefined {
   };
 }
 
-function findRepetition({ words }: ParsedEssay): FatalFlaw | undefined {
+function findRepetition({ words }: ParsedEssay): ScoreCap | undefined {
   const ngrams = listNgrams(words);
   const repeatedNgram = ngrams.find((ngram, index) => ngrams.indexOf(ngram) < index);
-  if (!repeatedNgram || new Set(ngrams).size / ngrams.length >= MIN_ORIGINAL_SHARE)
-    return undefined;
+  const originalShare = new Set(ngrams).size / ngrams.length;
+  if (!repeatedNgram || originalShare >= MIN_ORIGINAL_SHARE) return undefined;
   return {
     maxContentScore: 10,
     maxLanguageScore: 20,
@@ -54,7 +54,7 @@ function findCopying({
   words,
   promptText = '',
   sourceMaterial,
-}: ParsedEssay): FatalFlaw | undefined {
+}: ParsedEssay): ScoreCap | undefined {
   const taskText = `${promptText}\n${sourceMaterial ? formatSourceMaterial(sourceMaterial) : ''}`;
   const taskNgrams = new Set(listNgrams(tokenizeWords(taskText)));
   const ngrams = listNgrams(words);
@@ -70,7 +70,7 @@ function findCopying({
   };
 }
 
-function findOffTopic(essay: ParsedEssay): FatalFlaw | undefined {
+function findOffTopic(essay: ParsedEssay): ScoreCap | undefined {
   const { verdict, missingKeywords } = measureRelevance(essay);
   if (verdict !== 'off-topic') return undefined;
   return {

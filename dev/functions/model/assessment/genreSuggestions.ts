@@ -1,7 +1,7 @@
 import type { Genre } from './genre';
 
 /** Follows the advice that the checks give, so that a strong essay also has a next step. */
-export const STRETCH_SUGGESTIONS: Record<Genre, string[]> = {
+export const GENRE_SUGGESTIONS: Record<Genre, string[]> = {
   argument: [
     'Take your best point one step further. Who does it affect most, and when might it not be true?',
     'Read only the first sentence of each paragraph. Together they should tell your whole argument.',
