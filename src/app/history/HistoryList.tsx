@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import xor from 'lodash/xor';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
@@ -15,17 +15,24 @@ import { buildHistoryItems, type HistoryItem } from './historyItems';
 
 interface HistoryListProps {
   sections: HistorySection[];
+  /** The list returns to its top whenever this changes. */
+  filterKey: string;
   now: number;
   isEditing: boolean;
   onDelete: (summary: EssaySummary) => void;
 }
 
-export function HistoryList({ sections, ...rowProps }: HistoryListProps): ReactElement {
+export function HistoryList({ sections, filterKey, ...rowProps }: HistoryListProps): ReactElement {
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [expandedChainIds, setExpandedChainIds] = useState<string[]>([]);
   const items = useMemo(
     () => buildHistoryItems(sections, expandedChainIds),
     [sections, expandedChainIds],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     if (item.type === 'heading') {
@@ -63,6 +70,7 @@ export function HistoryList({ sections, ...rowProps }: HistoryListProps): ReactE
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -81,6 +81,7 @@ function EssayBrowser({ summaries }: { summaries: EssaySummary[] }): ReactElemen
       {hasMatches ? (
         <HistoryList
           sections={sections}
+          filterKey={`${selectedMode}:${query}`}
           now={now}
           isEditing={isEditing}
           onDelete={setSummaryToDelete}

@@ -8,22 +8,22 @@ import { MaxFontScaleContext, Text } from '../../components/ui/Text';
 import { GAP } from '../../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { MAX_DRAFT_LENGTH } from '../../domain/limits';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { BalanceChip } from '../shared/BalanceChip';
 
 interface HomeHeaderProps {
   title: string;
   subtitle: string;
+  /** Puts `subtitle` below the balance, where it has the full width. */
+  isCompact: boolean;
 }
 
-export function HomeHeader({ title, subtitle }: HomeHeaderProps): ReactElement {
+export function HomeHeader({ title, subtitle, isCompact }: HomeHeaderProps): ReactElement {
   const navigation = useAppNavigation();
-  const isShortScreen = useIsShortScreen();
   return (
     <GradientHeader
       title={title}
-      subtitle={isShortScreen ? undefined : subtitle}
+      subtitle={isCompact ? undefined : subtitle}
       trailing={
         <>
           <BalanceChip tone="gradient" />
@@ -37,12 +37,12 @@ export function HomeHeader({ title, subtitle }: HomeHeaderProps): ReactElement {
         </>
       }
     >
-      {isShortScreen && (
-        <Text variant="caption" color="onGradient" style={styles.fullWidthSubtitle}>
-          {subtitle}
-        </Text>
-      )}
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {isCompact && (
+          <Text variant="caption" color="onGradient" style={styles.fullWidthSubtitle}>
+            {subtitle}
+          </Text>
+        )}
         <View style={styles.actions}>
           <Button
             label="New essay"

@@ -5,6 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Entrance } from '../../components/ui/Entrance';
 import { Screen } from '../../components/ui/Screen';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { SIGNUP_GRANT_TENTHS } from '../../domain/credits';
 import { listScoredSummaries } from '../../domain/essaySummary';
 import { describeGoal } from '../../domain/goal/describeGoal';
@@ -22,7 +23,9 @@ import { UpNext } from './UpNext';
 
 export function HomeScreen(): ReactElement {
   const now = useNow();
-  const greeting = useIsShortScreen() ? 'Hello' : getGreeting(now);
+  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
+  const greeting = isCompact ? 'Hello' : getGreeting(now);
   const goal = usePreferencesStore((preferences) => preferences.goal);
   const balanceTenths = useBalanceTenths();
   const summaries = useFocusedSummaries();
@@ -37,6 +40,7 @@ export function HomeScreen(): ReactElement {
         <HomeHeader
           title={hasScores ? greeting : 'Welcome'}
           subtitle={goal ? describeGoal(goal, now) : tagline}
+          isCompact={isCompact}
         />
       }
     >

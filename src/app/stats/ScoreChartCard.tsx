@@ -66,7 +66,7 @@ export function ScoreChartCard({ summaries, goal }: ScoreChartCardProps): ReactE
   return (
     <Card>
       <SectionHeading
-        title="Scores over time"
+        title="Your scores"
         trailing={<ChangeChip change={calculateScoreChange(points)} />}
       />
       <LineChart

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getScoreTone } from '../../components/tones';
-import { IconSquare } from '../../components/ui/IconSquare';
-import { ListRow, RowList } from '../../components/ui/ListRow';
+import { RowList } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
-import { getDisplayTitle } from '../../domain/essay';
-import { EXAM_FORMATS } from '../../domain/examModes';
 import { formatCount } from '../../domain/formatCount';
-import { formatDay } from '../../domain/formatDay';
 import type { ScorePoint } from '../../domain/stats/scoreStats';
 import { useNow } from '../../hooks/useNow';
+import { EssayRow } from '../history/EssayRow';
 
 interface ScorePointSheetProps {
   point: ScorePoint;
@@ -31,16 +27,10 @@ export function ScorePointSheet({
     >
       <RowList>
         {point.summaries.toReversed().map((summary) => (
-          <ListRow
+          <EssayRow
             key={summary.id}
-            title={getDisplayTitle(summary)}
-            subtitle={`${EXAM_FORMATS[summary.mode].label} · ${formatDay(summary.result.analysedAt, now)}`}
-            leading={
-              <IconSquare
-                text={String(summary.result.overall)}
-                tone={getScoreTone(summary.result.overall)}
-              />
-            }
+            summary={summary}
+            now={now}
             onPress={() => onOpenEssay(summary.id)}
           />
         ))}
