@@ -28,4 +28,8 @@ test('account deletion', async ({ page, context }) => {
   await page.getByRole('button', { name: 'Delete everything' }).click();
   await expect(page.getByRole('heading', { name: 'Not deleted yet' })).toBeVisible();
   await captureScreen(page, 'delete-account-interrupted');
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Do not delete' })).toBeEnabled();
+  await captureScreen(page, 'delete-account-at-launch');
 });

@@ -21,14 +21,12 @@ const TEXTS_BY_STEP = {
     title: 'Delete your account?',
     message:
       'This removes your account and all your essays, feedback, chats and progress. You cannot undo it.',
-    actionLabel: 'Delete everything',
     closeLabel: 'Cancel',
   },
   interrupted: {
     title: 'Not deleted yet',
     message: 'You asked us to delete your account, and we could not finish.',
-    actionLabel: 'Finish deleting',
-    closeLabel: 'Stop deleting',
+    closeLabel: 'Do not delete',
   },
 };
 
@@ -47,12 +45,16 @@ function StepDialog({ step }: { step: keyof typeof TEXTS_BY_STEP }): ReactElemen
   const balanceTenths = useBalanceTenths() ?? 0;
   const deletion = useAsyncAction(() => deleteAccount(userId));
   const isLoading = useAccountDeletionStore((state) => state.isDeleting) || deletion.isRunning;
-  const { actionLabel, ...texts } = TEXTS_BY_STEP[step];
-  const action = { label: actionLabel, isDestructive: true, isLoading, onPress: deletion.run };
+  const action = {
+    label: 'Delete everything',
+    isDestructive: true,
+    isLoading,
+    onPress: deletion.run,
+  };
 
   return (
     <Dialog
-      {...texts}
+      {...TEXTS_BY_STEP[step]}
       action={isOnline || isLoading ? action : undefined}
       onClose={() => runInBackground(cancelAccountDeletion(userId))}
     >

@@ -18,6 +18,9 @@ export function PurchaseFooter({ offer }: { offer: CreditOffer }): ReactElement 
   const isOnline = useIsOnline();
   const { step, latestResult } = usePurchaseStore();
   const purchase = useAsyncAction(() => buyCredits(userId, offer.productId));
+  // Two notices would cover a small screen at 200% text. An unconfirmed payment matters most.
+  const visibleResult =
+    isOnline || latestResult?.outcome === 'unconfirmed' ? latestResult : undefined;
 
   const labelsByStep = {
     idle: `Buy ${formatCredits(offer.creditTenths)} · ${offer.displayPrice}`,
@@ -26,16 +29,19 @@ export function PurchaseFooter({ offer }: { offer: CreditOffer }): ReactElement 
   };
   return (
     <Footer>
-      {latestResult && <PurchaseNotice {...latestResult} />}
+      {visibleResult ? (
+        <PurchaseNotice {...visibleResult} />
+      ) : (
+        <OfflineNotice detail="Connect to buy credits." />
+      )}
       {isOnline && <ErrorNotice error={purchase.error} />}
-      <OfflineNotice detail="Connect to buy credits." />
       <Button
         label={labelsByStep[step]}
         isDisabled={!isOnline}
         isLoading={step !== 'idle'}
         onPress={purchase.run}
       />
-      {!latestResult && (
+      {isOnline && !latestResult && (
         <Text variant="caption" color="textSecondary" align="center">
           One payment. Credits never expire.
         </Text>

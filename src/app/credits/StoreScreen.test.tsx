@@ -108,6 +108,15 @@ it('confirms a paid purchase on request after the server was unreachable', async
   expect(await screen.findByText('33 credits')).toBeOnTheScreen();
 });
 
+it('says that an unconfirmed payment is safe while offline', async () => {
+  verifyPurchase.mockImplementation(rejectWithNetworkError);
+  await buyDefaultPack();
+
+  await setIsOnline(false);
+
+  expect(await screen.findByRole('alert', { name: /payment is safe/ })).toBeOnTheScreen();
+});
+
 it('credits an unfinished purchase at launch, before the Store is opened', async () => {
   billingClient.listUnfinishedPurchases.mockResolvedValue([buildPurchase()]);
 

@@ -94,7 +94,7 @@ describe('after the call fails', () => {
   });
 
   it('does not resume once the user has stopped it', async () => {
-    await pressButton('Stop deleting');
+    await pressButton('Do not delete');
 
     await reconnect();
 
@@ -102,7 +102,7 @@ describe('after the call fails', () => {
   });
 
   it('keeps the local data when the user stops it and signs out', async () => {
-    await pressButton('Stop deleting');
+    await pressButton('Do not delete');
 
     await act(async () => setAuthUser(undefined));
 
@@ -147,7 +147,7 @@ describe('for an Apple user', () => {
     await storedPendingAccountDeletion.write('device', userId);
     await launchApp({ services: { socialAuthProvider } });
 
-    await pressButton('Finish deleting');
+    await pressButton('Delete everything');
 
     expect(deleteAccount.mock.calls).toEqual([[{ appleAuthorizationCode: 'apple-code' }]]);
   });
