@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MIN_TARGET_SIZE } from '../../../constants/layout';
 
-const MAX_HEIGHT_FRACTION = 0.2;
+const MAX_HEIGHT_FRACTION = 0.25;
 
 /** Scrolls a long explanation, so that the essay stays visible above the panel. */
 export function PanelScrollView({ children }: { children: ReactNode }): ReactElement {

@@ -7,7 +7,7 @@ import { ANALYSIS_COST_TENTHS, formatCredits } from '../../../domain/credits';
 import { useEditorState } from '../EditorContext';
 import { useAnalysisBlocker } from './useAnalysisBlocker';
 
-const ANALYSE_LABEL = `Analyse · ${formatCredits(ANALYSIS_COST_TENTHS)}`;
+const COST_LABEL = formatCredits(ANALYSIS_COST_TENTHS);
 
 interface AnalyseButtonProps {
   isCompact: boolean;
@@ -21,8 +21,8 @@ export function AnalyseButton({ isCompact, isLoading, onPress }: AnalyseButtonPr
     <View style={!isCompact && styles.fill}>
       <RecentEditGuard>
         <Button
-          label={isCompact ? 'Analyse' : ANALYSE_LABEL}
-          accessibilityLabel={ANALYSE_LABEL}
+          label={isCompact ? 'Analyse' : `Analyse · ${COST_LABEL.replace(' ', '\u00A0')}`}
+          accessibilityLabel={`Analyse · ${COST_LABEL}`}
           isCompact={isCompact}
           isDisabled={blocker !== undefined}
           isLoading={isLoading}

@@ -20,7 +20,7 @@ export function AnalysisNotice(): ReactElement | null {
     case undefined:
       return null;
     case 'offline':
-      return <OfflineNotice detail="Keep writing, and analyse when you are back online." />;
+      return <OfflineNotice detail="Keep writing and analyse later." />;
     case 'too-few-words':
       return (
         <Text variant="caption" color="textSecondary">

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '../../../components/ui/IconButton';
+import { useIsLargeText } from '../../../components/ui/useIsLargeText';
 import { MIN_TARGET_SIZE } from '../../../constants/layout';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -24,6 +25,7 @@ export function EditorToolbar({ isBelowPanel }: { isBelowPanel: boolean }): Reac
   const isRevision = useIsRevision();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isNarrowScreen = useIsNarrowScreen();
+  const canFitMarksButton = !useIsLargeText() || !isKeyboardVisible;
   const { runWithConsent, consentSheet } = useConsentGate();
   // Only a storage write can fail here, and the storage banner reports it.
   const analysis = useAsyncAction(async () => {
@@ -47,7 +49,7 @@ export function EditorToolbar({ isBelowPanel }: { isBelowPanel: boolean }): Reac
       <View style={[styles.statusRow, !isKeyboardVisible && styles.wrapping]}>
         <WordCount isCompact={isKeyboardVisible} />
         <ReferenceButton isCompact={isKeyboardVisible || isNarrowScreen} />
-        <MarksButton isCompact={isKeyboardVisible} />
+        {canFitMarksButton && <MarksButton isCompact={isKeyboardVisible} />}
         {isKeyboardVisible && (
           <>
             {analyseButton}
