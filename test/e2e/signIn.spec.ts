@@ -1,7 +1,14 @@
 import { DEV_PORTS } from '../../dev/addresses';
 import { buildAnalysedEssay, buildEssay } from '../fixtures/records';
 import { expect, test } from '../support/browser/fixtures';
-import { signIn, signOut, signUp } from '../support/browser/signIn';
+import {
+  openSignIn,
+  readSignInCode,
+  requestCode,
+  signIn,
+  signOut,
+  signUp,
+} from '../support/browser/signIn';
 import { seedEssays } from '../support/browser/storage';
 import { createEmail, getProfile } from '../support/server/accounts';
 
@@ -14,6 +21,19 @@ test('acceptance check 1: a new user has 3 credits, an empty Home and an empty H
   await expect(page.getByRole('heading', { name: 'Write your first essay' })).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByRole('heading', { name: 'No essays yet' })).toBeVisible();
+});
+
+test('the right code can be typed straight after a wrong one', async ({ page }) => {
+  const email = createEmail();
+  await openSignIn(page);
+  await requestCode(page, email);
+  const code = await readSignInCode(email);
+  await page.keyboard.type(code === '000000' ? '111111' : '000000');
+  await page.getByText('That code is not right').waitFor();
+
+  await page.keyboard.type(code);
+
+  await expect(page.getByRole('button', { name: '3 credits' })).toBeVisible();
 });
 
 test('a restart with no server keeps the user signed in and opens the draft', async ({ page }) => {
