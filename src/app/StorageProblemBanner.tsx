@@ -3,16 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '../components/ui/Notice';
-import { GAP } from '../constants/layout';
+import { useColors } from '../components/ui/ThemeProvider';
+import { GAP, RADII } from '../constants/layout';
 import { dismissStorageProblem, useStorageProblemStore } from '../state/storageProblem';
 import { STORAGE_PROBLEM_MESSAGES } from './shared/errorMessages';
 
+/** Keeps the header's Back button and other controls usable while the banner shows. */
+const HEADER_CLEARANCE = 58;
+
 export function StorageProblemBanner(): ReactElement | null {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const problem = useStorageProblemStore((state) => state.problem);
   if (!problem) return null;
   return (
-    <View style={[styles.banner, { top: insets.top + 4 }]}>
+    <View
+      style={[styles.banner, { top: insets.top + HEADER_CLEARANCE, borderColor: colors.danger }]}
+    >
       <Notice
         message={STORAGE_PROBLEM_MESSAGES[problem]}
         action={{ label: 'OK', onPress: dismissStorageProblem }}
@@ -22,5 +29,11 @@ export function StorageProblemBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', left: GAP, right: GAP },
+  banner: {
+    position: 'absolute',
+    left: GAP,
+    right: GAP,
+    borderWidth: 1,
+    borderRadius: RADII.iconSquare + 1,
+  },
 });
