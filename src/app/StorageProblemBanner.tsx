@@ -9,7 +9,7 @@ import { dismissStorageProblem, useStorageProblemStore } from '../state/storageP
 import { STORAGE_PROBLEM_MESSAGES } from './shared/errorMessages';
 
 /** Keeps the header's Back button and other controls usable while the banner shows. */
-const HEADER_CLEARANCE = 58;
+const HEADER_CLEARANCE = 70;
 
 export function StorageProblemBanner(): ReactElement | null {
   const colors = useColors();
