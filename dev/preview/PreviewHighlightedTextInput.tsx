@@ -7,7 +7,7 @@ import {
   type StyledSpan,
 } from '../../src/app/editor/HighlightedTextInput';
 
-const PARAGRAPH_STYLE = { display: 'block', contain: 'layout' };
+type ParagraphProps = Pick<HighlightedTextInputProps, 'spans' | 'style'>;
 
 /** A textarea has no styled ranges, so its text is transparent and the spans are drawn behind it. */
 export function PreviewHighlightedTextInput({
@@ -18,11 +18,12 @@ export function PreviewHighlightedTextInput({
   const transparentText = { color: 'transparent', caretColor: props.cursorColor };
   return (
     <View style={styles.container}>
-      <Text aria-hidden style={style}>
+      {/* A Text here would provide a new locale context, and so render every mark, at each key. */}
+      <View aria-hidden>
         {splitParagraphs(spans).map((paragraphSpans, index) => (
-          <MemoizedParagraph key={index} spans={paragraphSpans} />
+          <MemoizedParagraph key={index} spans={paragraphSpans} style={style} />
         ))}
-      </Text>
+      </View>
       <TextInput
         {...props}
         value={spans.map(({ text }) => text).join('')}
@@ -43,12 +44,12 @@ function splitParagraphs(spans: StyledSpan[]): StyledSpan[][] {
   return paragraphs;
 }
 
-function Paragraph({ spans }: { spans: StyledSpan[] }): ReactElement {
+function Paragraph({ spans, style }: ParagraphProps): ReactElement {
   return (
-    <span style={PARAGRAPH_STYLE}>
+    <Text style={style}>
       {renderSpans(spans)}
       {'\n'}
-    </span>
+    </Text>
   );
 }
 
@@ -64,6 +65,7 @@ function isSameSpan(first: StyledSpan, second: StyledSpan | undefined): boolean 
 const MemoizedParagraph = memo(
   Paragraph,
   (previous, next) =>
+    previous.style === next.style &&
     previous.spans.length === next.spans.length &&
     previous.spans.every((span, index) => isSameSpan(span, next.spans[index])),
 );

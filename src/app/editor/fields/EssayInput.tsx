@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../../components/ui/ThemeProvider';
@@ -10,13 +10,8 @@ import { useInputProps } from './useInputProps';
 export function EssayInput(props: Omit<HighlightedTextInputProps, 'style'>): ReactElement {
   const colors = useColors();
   const inputProps = useInputProps();
-  return (
-    <HighlightedTextInput
-      {...inputProps}
-      {...props}
-      style={[styles.input, { color: colors.text }]}
-    />
-  );
+  const style = useMemo(() => [styles.input, { color: colors.text }], [colors]);
+  return <HighlightedTextInput {...inputProps} {...props} style={style} />;
 }
 
 const styles = StyleSheet.create({
