@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { DEV_PORTS, LOOPBACK_HOST } from '../dev/addresses';
+import { createChatCompletionsModelClient } from '../functions/src/model/chatCompletionsModelClient';
 import { startBackend } from './stack/backend';
 import { checkPrerequisites } from './stack/prerequisites';
 import { startMetro } from './stack/preview';
@@ -22,6 +23,8 @@ Greenpen is running. Press Ctrl+C to stop.
 runScript(async () => {
   if (existsSync('.env')) process.loadEnvFile('.env');
   const host = process.env.DEV_HOST || LOOPBACK_HOST;
+  // Creating the client names a missing model setting now, not at the first analysis.
+  if (process.env.MODEL_BASE_URL) createChatCompletionsModelClient(process.env);
   await checkPrerequisites(host);
   await startBackend({
     functionsEntryPath: 'dev/functions/index.ts',

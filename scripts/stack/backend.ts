@@ -7,8 +7,11 @@ import firebaseConfig from '../../firebase.json';
 import { EMULATOR_BUNDLE_DIRECTORY, watchEmulatorFunctions } from './functionsBundle';
 import { startServer } from './processes';
 
+export const EMULATOR_LOG_PATH = 'emulators.log';
+
 const EMULATOR_CONFIG_PATH = 'firebase.emulators.json';
-const START_TIMEOUT_MS = 180_000;
+/** The first run downloads the Firestore emulator. */
+const START_TIMEOUT_MS = 300_000;
 
 interface BackendOptions {
   functionsEntryPath: string;
@@ -23,6 +26,7 @@ export async function startBackend({
   host = LOOPBACK_HOST,
   dataDirectory,
 }: BackendOptions): Promise<void> {
+  console.log(`Starting the Firebase emulators. Their output goes to ${EMULATOR_LOG_PATH}.`);
   await watchEmulatorFunctions(functionsEntryPath);
   await writeEmulatorConfig(host);
   startMailInbox();
@@ -68,7 +72,10 @@ async function startEmulators(dataDirectory?: string): Promise<void> {
     await mkdir(dataDirectory, { recursive: true });
     args.push(`--import=${dataDirectory}`, '--export-on-exit');
   }
-  startServer('firebase', args, { FUNCTIONS_DISCOVERY_TIMEOUT: '90' });
+  startServer('firebase', args, {
+    environment: { FUNCTIONS_DISCOVERY_TIMEOUT: '90' },
+    logPath: EMULATOR_LOG_PATH,
+  });
 }
 
 async function waitForCallables(host: string): Promise<void> {

@@ -20,11 +20,13 @@ export async function startMetro({ host, isModelStandIn }: MetroOptions): Promis
   await copyOcrAssets();
   const hostFlag = host === LOOPBACK_HOST ? '--localhost' : '--lan';
   startServer('expo', ['start', 'dev', '--dev-client', hostFlag, `--port=${DEV_PORTS.preview}`], {
-    EXPO_PUBLIC_DEV_HOST: host,
-    EXPO_PUBLIC_IS_MODEL_STAND_IN: String(isModelStandIn),
-    EXPO_UNSTABLE_HEADLESS: '1',
-    NODE_OPTIONS: '--dns-result-order=ipv4first',
-    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    environment: {
+      EXPO_PUBLIC_DEV_HOST: host,
+      EXPO_PUBLIC_IS_MODEL_STAND_IN: String(isModelStandIn),
+      EXPO_UNSTABLE_HEADLESS: '1',
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    },
   });
   await waitOn({ resources: [`tcp:${host}:${DEV_PORTS.preview}`], timeout: START_TIMEOUT_MS });
 }
@@ -32,6 +34,6 @@ export async function startMetro({ host, isModelStandIn }: MetroOptions): Promis
 /** Serves an optimised build of the dev entry, for tests, screenshots and benchmarks. */
 export async function serveBuiltPreview(): Promise<void> {
   await copyOcrAssets();
-  await runCommand('expo', ['export', 'dev', '--platform=web', '--output-dir=build']);
+  await runCommand('expo', ['export', '--platform=web', '--output-dir=build', 'dev']);
   await once(createServer(sirv('dev/build')).listen(DEV_PORTS.preview, LOOPBACK_HOST), 'listening');
 }

@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { openSync } from 'node:fs';
 
 const STOP_TIMEOUT_MS = 20_000;
 
@@ -11,17 +12,26 @@ const TOOL_ENVIRONMENT = {
   npm_config_offline: 'true',
 };
 
-type Environment = Record<string, string>;
+interface CommandOptions {
+  environment?: Record<string, string>;
+  /** Receives the command's output in place of the terminal. */
+  logPath?: string;
+}
 
 const runningProcesses = new Set<ChildProcess>();
 let isExiting = false;
 
-function spawnProcess(command: string, args: string[], environment: Environment): ChildProcess {
+function spawnProcess(
+  command: string,
+  args: string[],
+  { environment, logPath }: CommandOptions,
+): ChildProcess {
+  const output = logPath ? openSync(logPath, 'w') : 'inherit';
   // In its own process group, a child gets one SIGINT from exitScript and none from the terminal.
   // A second SIGINT would make the Firebase CLI exit without stopping its emulators.
   const child = spawn(command, args, {
     detached: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', output, output],
     env: { ...process.env, ...TOOL_ENVIRONMENT, ...environment },
   });
   runningProcesses.add(child);
@@ -33,17 +43,17 @@ function spawnProcess(command: string, args: string[], environment: Environment)
 export async function runCommand(
   command: string,
   args: string[],
-  environment: Environment = {},
+  options: CommandOptions = {},
 ): Promise<void> {
-  const [exitCode] = await once(spawnProcess(command, args, environment), 'close');
-  if (exitCode !== 0) {
-    throw new Error(`"${command} ${args.join(' ')}" exited with code ${exitCode}`);
-  }
+  const [exitCode] = await once(spawnProcess(command, args, options), 'close');
+  if (exitCode === 0) return;
+  const logHint = options.logPath ? `; its output is in ${options.logPath}` : '';
+  throw new Error(`"${command} ${args.join(' ')}" exited with code ${exitCode}${logHint}`);
 }
 
 /** Starts a server that runs until the script ends. If it exits earlier, the script fails. */
-export function startServer(command: string, args: string[], environment: Environment = {}): void {
-  runCommand(command, args, environment).then(
+export function startServer(command: string, args: string[], options: CommandOptions = {}): void {
+  runCommand(command, args, options).then(
     () => failScript(new Error(`"${command}" stopped unexpectedly`)),
     failScript,
   );
