@@ -191,6 +191,16 @@ describe('comments', () => {
     );
   });
 
+  it('corrects the spelling of English words that form no sentences', async () => {
+    const { corrections } = await analyseEssay('general', {
+      body: `${FLUENT_STORY.body.split(' ').reverse().join(' ')} The acccident.`,
+    });
+
+    expect(corrections).toContainEqual(
+      expect.objectContaining({ original: 'acccident', fix: 'accident' }),
+    );
+  });
+
   it('proposes no corrections for random letters', async () => {
     const { corrections } = await analyseEssay('general', {
       body: FLUENT_STORY.body.replace(/[aeiou]/g, 'q'),

@@ -9,6 +9,7 @@ import { EXAM_FORMATS } from '../../../../src/domain/examModes';
 import type { Skill } from '../../../../src/domain/skills';
 import { findScoreCap, type ScoreCap } from './findScoreCap';
 import { detectGenre } from './genre';
+import { hasEnglishWords } from './isEnglishProse';
 import { parseEssay, type ParsedEssay } from './parseEssay';
 import type { Review } from './reviews/review';
 import { reviewContent } from './reviews/reviewContent';
@@ -107,7 +108,8 @@ function buildCappedAssessment(
     strengths: [],
     weaknesses: [scoreCap.weakness],
     suggestions: [scoreCap.suggestion],
-    corrections: scoreCap.isUnreadable ? [] : essay.corrections,
+    // Corrections to random letters would be guesses.
+    corrections: hasEnglishWords(essay.words) ? essay.corrections : [],
   };
 }
 

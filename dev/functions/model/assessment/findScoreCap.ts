@@ -13,8 +13,6 @@ export interface ScoreCap {
   suggestion: string;
   /** The comment for every criterion other than content. */
   languageComment: string;
-  /** Corrections to unreadable text would be guesses. */
-  isUnreadable?: boolean;
 }
 
 const MIN_ORIGINAL_SHARE = 0.55;
@@ -32,7 +30,6 @@ function findGibberish({ body, words }: ParsedEssay): ScoreCap | undefined {
     weakness: `Much of this text cannot be read as English sentences. It begins ${quoteText(body.trim())}.`,
     suggestion: 'Start with short, simple English sentences. Give each one a subject and a verb.',
     languageComment: 'There are too few clear English sentences to judge this.',
-    isUnreadable: true,
   };
 }
 

@@ -20,18 +20,23 @@ const IMPOSSIBLE_PAIR_PATTERNS = [
   /\b(?:and|or|but|if|because)(?=\.|\s+(?:and|or|but)\s)/gi,
 ];
 
-/** False for random letters, another language, a list of words or words in random order. */
-export function isEnglishProse(body: string, words: WordToken[]): boolean {
+/** False for random letters or another language. */
+export function hasEnglishWords(words: WordToken[]): boolean {
   const knownWordShare = meanBy(words, ({ text }) =>
     Number(/\d/.test(text) || isKnownWord(text, loadDictionary())),
   );
+  return knownWordShare >= MIN_KNOWN_WORD_SHARE;
+}
+
+/** False for random letters, another language, a list of words or words in random order. */
+export function isEnglishProse(body: string, words: WordToken[]): boolean {
   const stopWordShare = meanBy(words, ({ normalized }) => Number(isStopWord(normalized)));
   const impossiblePairCount = sumBy(
     IMPOSSIBLE_PAIR_PATTERNS,
     (pattern) => body.match(pattern)?.length ?? 0,
   );
   return (
-    knownWordShare >= MIN_KNOWN_WORD_SHARE &&
+    hasEnglishWords(words) &&
     stopWordShare >= MIN_STOP_WORD_SHARE &&
     stopWordShare <= MAX_STOP_WORD_SHARE &&
     impossiblePairCount < Math.max(MIN_IMPOSSIBLE_PAIRS, words.length * MAX_IMPOSSIBLE_PAIR_RATE)

@@ -26,7 +26,7 @@ export function buildMessagePrompt(
   return {
     title,
     promptText: `Read the situation and write ${messageType} to ${recipient}. Cover all three points, in a tone that suits your reader.`,
-    sourceMaterial: { kind: 'notes', title, situation, points },
+    sourceMaterial: { kind: 'notes', title: 'The situation', situation, points },
   };
 }
 
@@ -37,7 +37,7 @@ export function buildNotesPrompt(debate: Debate): GeneratedPrompt {
     promptText: `${debate.question} Write an essay for your teacher. Use all the notes, and give reasons for your opinion.`,
     sourceMaterial: {
       kind: 'notes',
-      title: debate.title,
+      title: 'Your notes',
       situation: `${debate.background} Your English class has been talking about this.`,
       points: [upperFirst(first.aspect), upperFirst(second.aspect), 'Your own idea'],
     },
