@@ -1,30 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../src/components/ui/Text';
 import { useColors } from '../src/components/ui/ThemeProvider';
 
+const HEIGHT = 18;
+
+/** A strip below the screens. On a phone it uses the bottom inset, so it moves nothing. */
 export function ModelStandInNotice(): ReactElement {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const marginTop = -Math.min(useSafeAreaInsets().bottom, HEIGHT);
   return (
-    <View style={[styles.notice, { top: insets.top, backgroundColor: colors.warningTint }]}>
-      <Text variant="chip" color="warning" allowFontScaling={false} style={styles.text}>
-        No AI model connected: feedback is rule-based
-      </Text>
-    </View>
+    <Text
+      variant="chip"
+      color="warning"
+      align="center"
+      allowFontScaling={false}
+      style={[styles.notice, { marginTop, backgroundColor: colors.warningTint }]}
+    >
+      No AI model connected: feedback is rule-based
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    position: 'absolute',
-    alignSelf: 'center',
-    paddingHorizontal: 10,
-    borderBottomLeftRadius: 8,
-    borderBottomRightRadius: 8,
-    pointerEvents: 'none',
-  },
-  text: { fontSize: 10, lineHeight: 14 },
+  notice: { fontSize: 11, lineHeight: HEIGHT },
 });
