@@ -4,7 +4,6 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import Fuse from 'fuse.js';
 import groupBy from 'lodash/groupBy';
-import orderBy from 'lodash/orderBy';
 
 import { getDisplayTitle } from './essay';
 import type { EssaySummary } from './essaySummary';
@@ -25,12 +24,17 @@ export interface HistorySection {
 /** Most recently changed first. */
 export function groupIntoChains(summaries: EssaySummary[]): EssayChain[] {
   const chainsById = new Map<string, EssayChain>();
-  for (const summary of orderBy(summaries, 'version', 'desc')) {
+  const newestVersionsFirst = [...summaries].sort(
+    (first, second) => second.version - first.version,
+  );
+  for (const summary of newestVersionsFirst) {
     const chain = chainsById.get(summary.chainId);
     if (chain) chain.earlierVersions.push(summary);
     else chainsById.set(summary.chainId, { latest: summary, earlierVersions: [] });
   }
-  return orderBy([...chainsById.values()], (chain) => chain.latest.updatedAt, 'desc');
+  return [...chainsById.values()].sort(
+    (first, second) => second.latest.updatedAt - first.latest.updatedAt,
+  );
 }
 
 /** This week, then one section for each month. It keeps the order of `chains`. */

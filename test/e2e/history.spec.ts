@@ -28,3 +28,18 @@ test('200 essays of 15 KB all load after a restart', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: '200 results' })).toBeVisible();
 });
+
+test('scrolling reaches the oldest of 120 essays', async ({ page }) => {
+  const essays = Array.from({ length: 120 }, (_, index) =>
+    buildEssay({ id: `essay-${index}`, title: `Essay ${index}`, createdAt: index }),
+  );
+  await signUp(page);
+  await seedEssays(page, essays);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('button', { name: /^Essay 118,/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('button', { name: /^Essay 0,/ })).toBeInViewport({ timeout: 300 });
+  }).toPass({ timeout: 30_000 });
+});

@@ -20,9 +20,15 @@ interface HistoryListProps {
   now: number;
   isEditing: boolean;
   onDelete: (summary: EssaySummary) => void;
+  onEndReached: () => void;
 }
 
-export function HistoryList({ sections, filterKey, ...rowProps }: HistoryListProps): ReactElement {
+export function HistoryList({
+  sections,
+  filterKey,
+  onEndReached,
+  ...rowProps
+}: HistoryListProps): ReactElement {
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [expandedChainIds, setExpandedChainIds] = useState<string[]>([]);
   const items = useMemo(
@@ -74,6 +80,8 @@ export function HistoryList({ sections, filterKey, ...rowProps }: HistoryListPro
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       getItemType={(item) => item.type}
       // Anchoring the visible rows would leave a new essay hidden above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -42,7 +42,7 @@ function EssayBrowser({ summaries }: { summaries: EssaySummary[] }): ReactElemen
 
   const modes = EXAM_MODES.filter((mode) => summaries.some((summary) => summary.mode === mode));
   const selectedMode = modes.find((mode) => mode === chosenMode);
-  const sections = useHistorySections(summaries, selectedMode, query, now);
+  const { sections, showNextPage } = useHistorySections(summaries, selectedMode, query, now);
   const hasMatches = sections.length > 0;
 
   function clearFilters(): void {
@@ -85,6 +85,7 @@ function EssayBrowser({ summaries }: { summaries: EssaySummary[] }): ReactElemen
           now={now}
           isEditing={isEditing}
           onDelete={setSummaryToDelete}
+          onEndReached={showNextPage}
         />
       ) : (
         <EmptyState

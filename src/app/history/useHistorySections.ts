@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { EssaySummary } from '../../domain/essaySummary';
 import type { ExamMode } from '../../domain/examModes';
@@ -10,22 +10,41 @@ import {
   type HistorySection,
 } from '../../domain/history';
 
+const PAGE_SIZE = 50;
+
+interface HistorySections {
+  sections: HistorySection[];
+  showNextPage: () => void;
+}
+
+/** Rows are built one page at a time, which keeps a long history quick to open. */
 export function useHistorySections(
   summaries: EssaySummary[],
   mode: ExamMode | undefined,
   query: string,
   now: number,
-): HistorySection[] {
+): HistorySections {
+  const [chainLimit, setChainLimit] = useState(PAGE_SIZE);
   const deferredQuery = useDeferredValue(query.trim());
   const chains = useMemo(
     () => groupIntoChains(summaries.filter((summary) => !mode || summary.mode === mode)),
     [summaries, mode],
   );
-  return useMemo(() => {
-    if (deferredQuery === '') return groupIntoPeriods(chains, now);
-    const matches = searchChains(chains, deferredQuery);
+  const matches = useMemo(
+    () => (deferredQuery === '' ? chains : searchChains(chains, deferredQuery)),
+    [chains, deferredQuery],
+  );
+  const sections = useMemo(() => {
+    const visibleChains = matches.slice(0, chainLimit);
+    if (deferredQuery === '') return groupIntoPeriods(visibleChains, now);
     return matches.length > 0
-      ? [{ title: formatCount(matches.length, 'result'), chains: matches }]
+      ? [{ title: formatCount(matches.length, 'result'), chains: visibleChains }]
       : [];
-  }, [chains, deferredQuery, now]);
+  }, [matches, chainLimit, deferredQuery, now]);
+
+  function showNextPage(): void {
+    if (chainLimit < matches.length) setChainLimit(chainLimit + PAGE_SIZE);
+  }
+
+  return { sections, showNextPage };
 }

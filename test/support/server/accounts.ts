@@ -13,7 +13,7 @@ export interface TestUser {
   email: string;
 }
 
-/** Each helper takes a user or an email address. */
+/** Each function takes a user or an email address. */
 type Account = TestUser | string;
 
 export function createEmail() {
