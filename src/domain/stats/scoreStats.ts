@@ -33,10 +33,10 @@ export function calculateAverageScore(summaries: ScoredSummary[]): number {
 export function calculateSkillAverages(
   summaries: ScoredSummary[],
 ): { skill: Skill; average: number }[] {
-  return SKILLS.map((skill) => ({
-    skill,
-    average: Math.round(mean(summaries.flatMap(({ result }) => result.skillScores[skill] ?? []))),
-  }));
+  return SKILLS.map((skill) => {
+    const scores = summaries.map(({ result }) => result.skillScores[skill]);
+    return { skill, average: Math.round(mean(scores.filter(Number.isFinite))) };
+  });
 }
 
 /** One point for each essay, or for each run of essays in a long history. `summaries` is oldest first. */
