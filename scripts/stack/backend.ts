@@ -7,8 +7,7 @@ import firebaseConfig from '../../firebase.json';
 import { EMULATOR_BUNDLE_DIRECTORY, watchEmulatorFunctions } from './functionsBundle';
 import { startServer } from './processes';
 
-export const EMULATOR_LOG_PATH = 'emulators.log';
-
+const EMULATOR_LOG_PATH = 'emulators.log';
 const EMULATOR_CONFIG_PATH = 'firebase.emulators.json';
 /** The first run downloads the Firestore emulator. */
 const START_TIMEOUT_MS = 300_000;
