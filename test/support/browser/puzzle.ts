@@ -19,10 +19,14 @@ export async function startDrag(page: Page, text: string) {
   const sentence = page.getByText(text);
   await sentence.hover();
   const box = await sentence.boundingBox();
-  await page.mouse.down();
-  await expect
-    .poll(async () => (await sentence.boundingBox()).width)
-    .toBeGreaterThan(box.width * 1.02);
+  // A press in the first moments after the list mounts can be ignored, so it is repeated.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await sentence.boundingBox()).width, { timeout: 3000 })
+      .toBeGreaterThan(box.width * 1.02);
+  }).toPass({ timeout: 30_000 });
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
